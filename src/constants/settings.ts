@@ -1,0 +1,3 @@
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export const DEFAULT_REMINDER_TIME = '09:00';
+export const MAX_CURRENCY_SYMBOL_LENGTH = 6;

@@ -1,0 +1,4 @@
+export interface BackButton {
+  /** Sends Android's back action to the newest `listener` only. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+}

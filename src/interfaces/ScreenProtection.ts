@@ -1,0 +1,4 @@
+export interface ScreenProtection {
+  /** Blocks or allows screenshots, recordings and the app-switcher preview. */
+  setProtectionEnabled: (isEnabled: boolean) => Promise<void>;
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import {
+  LIST_ICONS,
+  LIST_KINDS,
+  LIST_TINTS,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_LIST_TITLE_LENGTH,
+  MAX_QUANTITY,
+  MAX_UNIT_PRICE,
+} from '@/constants/lists';
+
+import { createRequiredTextSchema, idSchema, localDateTimeSchema, timestampSchema } from './common';
+
+export const listSchema = z.object({
+  id: idSchema,
+  title: createRequiredTextSchema('Give the list a name', MAX_LIST_TITLE_LENGTH),
+  kind: z.enum(LIST_KINDS),
+  icon: z.enum(LIST_ICONS),
+  tint: z.enum(LIST_TINTS),
+  budgetCents: z.int().nonnegative().nullable(),
+  hideChecked: z.boolean(),
+  isTemplate: z.boolean(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const listFormSchema = listSchema.pick({ title: true });
+
+export const listItemSchema = z.object({
+  id: idSchema,
+  listId: idSchema,
+  name: createRequiredTextSchema('Give the item a name', MAX_ITEM_NAME_LENGTH),
+  quantity: z.number().positive().max(MAX_QUANTITY),
+  unitPrice: z.number().min(-MAX_UNIT_PRICE).max(MAX_UNIT_PRICE).nullable(),
+  checked: z.boolean(),
+  position: z.int().nonnegative(),
+  note: z.string(),
+  reminderAt: localDateTimeSchema.nullable(),
+});
+
+export type List = z.infer<typeof listSchema>;
+export type ListFormValues = z.infer<typeof listFormSchema>;
+export type ListItem = z.infer<typeof listItemSchema>;

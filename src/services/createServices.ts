@@ -1,0 +1,38 @@
+import { prepareDatabase } from '@/database/prepareDatabase';
+import type { Adapters } from '@/interfaces/Adapters';
+
+import { type BirthdayService, createBirthdayService } from './birthdays/createBirthdayService';
+import { createListItemService, type ListItemService } from './lists/createListItemService';
+import { createListService, type ListService } from './lists/createListService';
+import { createReminderService, type ReminderService } from './reminders/createReminderService';
+import {
+  createPreferenceService,
+  type PreferenceService,
+} from './settings/createPreferenceService';
+import { createVaultService, type VaultService } from './vault/createVaultService';
+
+export interface Services {
+  adapters: Adapters;
+  birthdays: BirthdayService;
+  listItems: ListItemService;
+  lists: ListService;
+  preferences: PreferenceService;
+  reminders: ReminderService;
+  vault: VaultService;
+}
+
+/** The composition root. Rejects when the database cannot be opened or migrated. */
+export async function createServices(adapters: Adapters): Promise<Services> {
+  const database = adapters.openDatabase();
+  await prepareDatabase(database);
+  const context = { ...adapters, database };
+
+  const preferences = createPreferenceService(context);
+  const listItems = createListItemService(context);
+  const lists = createListService(context, listItems);
+  const birthdays = createBirthdayService(context);
+  const vault = createVaultService(context);
+  const reminders = createReminderService(context, [lists.store, listItems.store, birthdays.store]);
+
+  return { adapters, birthdays, listItems, lists, preferences, reminders, vault };
+}

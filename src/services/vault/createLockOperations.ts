@@ -1,0 +1,121 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { KeySlotName } from '@/interfaces/KeyStore';
+import type { ReadableStore } from '@/services/createLazyStore';
+import type { ServiceContext } from '@/services/ServiceContext';
+
+import type { DraftStorage } from './createDraftStorage';
+import type { VaultSession } from './createVaultSession';
+import {
+  createKeyForEmptyVault,
+  createKeyFromRecoveryBlock,
+  type DataKeySourceResult,
+  getKeyFromKeyStore,
+  type UnlockAttempt,
+} from './dataKeySources';
+
+const LOCK_TIMEOUT_MS = 60_000;
+
+/**
+ * `failed` means that no key slot gave the data key, permanently or transiently. `error` means
+ * that the database or a device call threw. A lock during the attempt gives `cancelled`.
+ */
+export type UnlockStatus =
+  'success' | 'cancelled' | 'noScreenLock' | 'wrongPassphrase' | 'failed' | 'error';
+
+interface UnlockResult {
+  status: UnlockStatus;
+}
+
+type DataKeySource = (attempt: UnlockAttempt) => Promise<DataKeySourceResult>;
+
+interface LockState {
+  isUnlocking: boolean;
+  lastStatus: UnlockStatus | null;
+  /** True when the next protected screen to have focus should prompt by itself. */
+  isPromptDue: boolean;
+  /** Null while the app is in the foreground. */
+  backgroundSinceMs: number | null;
+}
+
+/** The asynchronous operations never reject, and only one of them runs at a time. */
+export interface LockOperations {
+  lockStore: ReadableStore<LockState>;
+  unlock: (preferredSlot?: KeySlotName) => Promise<UnlockResult>;
+  /** Re-encrypts the recovery block's entries under a new data key, and unlocks. */
+  recoverWithPassphrase: (passphrase: string) => Promise<UnlockResult>;
+  /** Erases a locked vault and unlocks an empty one. Call it only after the user confirms. */
+  createNewVault: () => Promise<UnlockResult>;
+  lock: (reason?: 'user' | 'navigation' | 'timeout') => void;
+}
+
+export function createLockOperations(
+  context: ServiceContext,
+  session: VaultSession,
+  drafts: DraftStorage,
+): LockOperations {
+  const { keyStore, appLifecycle } = context;
+  const lockStore = createStore<LockState>(() => ({
+    isUnlocking: false,
+    lastStatus: null,
+    isPromptDue: true,
+    backgroundSinceMs: null,
+  }));
+
+  async function openSessionFrom(getDataKey: DataKeySource): Promise<UnlockStatus> {
+    const isAborted = session.createAbortCheck();
+    const security = await keyStore.getDeviceSecurity();
+    if (security === 'none') return 'noScreenLock';
+    const result = await getDataKey({ hasBiometrics: security === 'biometric', isAborted });
+    if (result.status !== 'success') return result.status;
+    if (isAborted()) {
+      result.dataKey.fill(0);
+      return 'cancelled';
+    }
+    session.openSession(result.dataKey, drafts.readDrafts);
+    return 'success';
+  }
+
+  async function runUnlock(getDataKey: DataKeySource): Promise<UnlockResult> {
+    if (session.store.getState().isUnlocked) return { status: 'success' };
+    if (lockStore.getState().isUnlocking) return { status: 'cancelled' };
+    lockStore.setState({ isUnlocking: true, isPromptDue: false });
+    const status = await openSessionFrom(getDataKey).catch(() => 'error' as const);
+    lockStore.setState({ isUnlocking: false, lastStatus: status });
+    return { status };
+  }
+
+  const lock: LockOperations['lock'] = (reason = 'user') => {
+    const wasUnlocked = session.store.getState().isUnlocked;
+    drafts.persistDrafts();
+    session.closeSession();
+    if (reason === 'navigation' || (reason === 'timeout' && wasUnlocked)) {
+      lockStore.setState({ isPromptDue: true, lastStatus: null });
+    }
+  };
+
+  appLifecycle.subscribe('background', () => {
+    lockStore.setState({ backgroundSinceMs: Date.now() });
+    // The system can end a background process without further notice.
+    drafts.persistDrafts();
+  });
+
+  // Android pauses JS timers in the background, so the timeout compares timestamps on resume.
+  appLifecycle.subscribe('resume', () => {
+    const { backgroundSinceMs } = lockStore.getState();
+    if (backgroundSinceMs === null) return;
+    const elapsedMs = Date.now() - backgroundSinceMs;
+    if (elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS) lock('timeout');
+    lockStore.setState({ backgroundSinceMs: null });
+  });
+
+  return {
+    lockStore,
+    lock,
+    unlock: (preferredSlot = 'biometric') =>
+      runUnlock((attempt) => getKeyFromKeyStore(context, attempt, preferredSlot)),
+    recoverWithPassphrase: (passphrase) =>
+      runUnlock((attempt) => createKeyFromRecoveryBlock(context, attempt, passphrase)),
+    createNewVault: () => runUnlock((attempt) => createKeyForEmptyVault(context, attempt)),
+  };
+}

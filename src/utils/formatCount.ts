@@ -1,0 +1,4 @@
+/** Returns `count` with its English noun: "1 item", "3 items". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,26 @@
+import Decimal from 'big.js';
+
+import type { ListItem } from '@/schemas/lists';
+
+export interface Totals {
+  listTotalCents: number;
+  checkedTotalCents: number;
+}
+
+/** Rounds half up in decimal arithmetic: 1.5 × 0.99 is 149 cents, where binary floats give 148. */
+export function calculateLineTotalCents(quantity: number, unitPrice: number): number {
+  return new Decimal(unitPrice).times(quantity).times(100).round(0, Decimal.roundHalfUp).toNumber();
+}
+
+export function calculateTotals(
+  items: Pick<ListItem, 'quantity' | 'unitPrice' | 'checked'>[],
+): Totals {
+  const totals = { listTotalCents: 0, checkedTotalCents: 0 };
+  for (const { quantity, unitPrice, checked } of items) {
+    if (unitPrice === null) continue;
+    const lineTotalCents = calculateLineTotalCents(quantity, unitPrice);
+    totals.listTotalCents += lineTotalCents;
+    if (checked) totals.checkedTotalCents += lineTotalCents;
+  }
+  return totals;
+}
