@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+
+import { AppText } from './AppText';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  /** Shown under the field while there is no `error`. */
+  hint?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  containerStyle,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, containerStyle]}>
+      <AppText variant="caption" font="medium" color="textSecondary">
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+interface FieldOutlineProps {
+  isFocused?: boolean;
+  hasError?: boolean;
+  children: ReactNode;
+}
+
+export function FieldOutline({ isFocused, hasError, children }: FieldOutlineProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.outline, isFocused && styles.focused, hasError && styles.invalid]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  outline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: CONTROL_HEIGHT,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+}));

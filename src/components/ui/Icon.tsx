@@ -1,0 +1,26 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/providers/ThemeProvider';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={{ lineHeight: size }}
+    />
+  );
+}

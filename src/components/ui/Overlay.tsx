@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useEntranceProgress } from '@/hooks/useEntranceProgress';
+import { useServices } from '@/providers/ServicesContext';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+
+import { OverlayPortal } from './OverlayHost';
+
+interface OverlayProps {
+  /** Called for a tap on the backdrop, Android's back action and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A modal layer with a backdrop. It is open while mounted, and shown while its screen has focus. */
+export function Overlay({ onDismiss, style, children }: OverlayProps): ReactNode {
+  const { backButton } = useServices().adapters;
+  const isScreenFocused = useIsFocused();
+  const dismissOverlay = useEffectEvent(onDismiss);
+
+  // Runs before the portal content mounts, so a field with autoFocus still opens the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(
+    () => (isScreenFocused ? backButton.subscribe(() => dismissOverlay()) : undefined),
+    [backButton, isScreenFocused],
+  );
+
+  return (
+    <OverlayPortal isVisible={isScreenFocused}>
+      <OverlayBackdrop onDismiss={onDismiss} style={style}>
+        {children}
+      </OverlayBackdrop>
+    </OverlayPortal>
+  );
+}
+
+function OverlayBackdrop({ onDismiss, style, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const progress = useEntranceProgress();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+      <View onAccessibilityEscape={onDismiss} style={[styles.fill, style]}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={() => onDismiss()}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
+}));

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface RowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  titleBadge?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A separate control after the row's own touch target. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleBadge,
+  leading,
+  trailing,
+  action,
+  onPress,
+  ...accessibilityProps
+}: RowProps): ReactNode {
+  const contentStyle = [styles.content, action !== undefined && styles.contentBeforeAction];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {titleBadge}
+        </View>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable {...accessibilityProps} onPress={onPress} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View {...accessibilityProps} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 62,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  contentBeforeAction: { paddingRight: 0 },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  title: { flexShrink: 1 },
+});

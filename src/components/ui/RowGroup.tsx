@@ -1,0 +1,22 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CardSegment } from './CardSegment';
+
+interface RowGroupProps {
+  children: ReactNode;
+}
+
+/** A card with a divider between its children. Use `GroupedList` for unbounded data. */
+export function RowGroup({ children }: RowGroupProps): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <CardSegment key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </CardSegment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { showToast } from './showToast';
+
+export function showWriteFailure(): void {
+  showToast({ outcome: 'error', message: 'Couldn’t save. Free up some storage and try again.' });
+}
+
+/** Runs a synchronous service write. On failure it shows an error toast and returns false. */
+export function attemptWrite(write: () => void): boolean {
+  try {
+    write();
+    return true;
+  } catch {
+    showWriteFailure();
+    return false;
+  }
+}
+
+/** As `attemptWrite`, for a `write` that returns its undo function. Offers that in a toast. */
+export function attemptUndoableWrite(message: string, write: () => () => void): boolean {
+  return attemptWrite(() => {
+    const undoWrite = write();
+    let isUndone = false;
+    const action = {
+      label: 'Undo',
+      onPress(): void {
+        try {
+          if (!isUndone) undoWrite();
+          isUndone = true;
+        } catch {
+          showToast({ outcome: 'error', message: 'Couldn’t undo. Free up some storage.', action });
+        }
+      },
+    };
+    showToast({ message, action });
+  });
+}
+
+/** Runs an asynchronous device call, and shows `failureMessage` in a toast when it rejects. */
+export function attemptDeviceAction(
+  runAction: () => Promise<unknown>,
+  failureMessage: string,
+): void {
+  runAction().catch(() => showToast({ outcome: 'error', message: failureMessage }));
+}

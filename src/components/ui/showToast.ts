@@ -1,0 +1,29 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import type { ButtonAction } from './Button';
+import type { IconName } from './Icon';
+
+const SHORT_VISIBILITY_MS = 3500;
+const LONG_VISIBILITY_MS = 8000;
+
+export interface ToastContent {
+  message: string;
+  outcome?: 'success' | 'error';
+  icon?: IconName;
+  action?: ButtonAction;
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+export function showToast(content: ToastContent): void {
+  const needsReaction = content.action !== undefined || content.outcome === 'error';
+  Toast.show({
+    type: 'card',
+    props: { content },
+    visibilityTime: needsReaction ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
