@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { RADIUS } from '@/constants/theme';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+
+// Below this height the full-size emblem pushes the Unlock button off the screen.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+
+interface LockEmblemProps {
+  icon: IconName;
+  isCompact: boolean;
+}
+
+export function LockEmblem({ icon, isCompact }: LockEmblemProps): ReactNode {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const padding = isCompact || height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 16 : 27;
+  return (
+    <View style={[styles.halo, { padding, marginBottom: padding }]}>
+      <View style={[styles.halo, { padding }]}>
+        <View style={[styles.disc, { padding }]}>
+          <Icon name={icon} size={padding * 2} color="textOnAccent" />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  halo: { borderRadius: RADIUS.pill, backgroundColor: colors.accentHalo },
+  disc: { borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+}));

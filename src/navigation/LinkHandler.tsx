@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from '@/providers/ServicesContext';
+import { parseDeepLink } from '@/utils/deepLinks';
+
+/** Opens the list or person of each link and notification tap. No link leads into the vault. */
+export function LinkHandler(): null {
+  const navigation = useNavigation();
+  const { linkSource } = useServices().adapters;
+
+  useEffect(
+    () =>
+      linkSource.subscribe((url) => {
+        const link = parseDeepLink(url);
+        if (link?.target === 'list')
+          navigation.navigate('ListDetail', {
+            listId: link.id,
+            shouldFocusInput: link.shouldFocusInput,
+          });
+        if (link?.target === 'person') navigation.navigate('PersonEdit', { personId: link.id });
+      }),
+    [linkSource, navigation],
+  );
+
+  return null;
+}

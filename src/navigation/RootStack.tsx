@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { PersonEditScreen } from '@/screens/birthdays/PersonEditScreen';
+import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
+import { PassphraseScreen } from '@/screens/vault/PassphraseScreen';
+import { VaultEntryEditScreen } from '@/screens/vault/VaultEntryEditScreen';
+
+import { renderVaultGate } from './renderVaultGate';
+import type { RootStackParamList } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="ListDetail"
+        component={ListDetailScreen}
+        getId={({ params }) => params.listId}
+      />
+      <Stack.Screen
+        name="PersonEdit"
+        component={PersonEditScreen}
+        getId={({ params }) => params.personId}
+      />
+      <Stack.Group screenLayout={renderVaultGate}>
+        <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
+        <Stack.Screen name="Passphrase" component={PassphraseScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

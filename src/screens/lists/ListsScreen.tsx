@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ListCard } from '@/components/lists/ListCard';
+import { ListFormSheet } from '@/components/lists/ListFormSheet';
+import { ListsHeadline } from '@/components/lists/ListsHeadline';
+import { ListsIllustration } from '@/components/lists/ListsIllustration';
+import { TemplateCarousel } from '@/components/lists/TemplateCarousel';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenList } from '@/components/ui/ScreenList';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { SPACING } from '@/constants/theme';
+import { useStoreState } from '@/hooks/useStoreState';
+import { useServices } from '@/providers/ServicesContext';
+
+export function ListsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { lists } = useServices();
+  const allLists = useStoreState(lists.store, (state) => state);
+  const [isCreating, setIsCreating] = useState(false);
+  const activeLists = allLists.filter((list) => !list.isTemplate);
+  const templates = allLists.filter((list) => list.isTemplate);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={<Wordmark />}
+        actions={
+          <IconButton
+            icon="add"
+            label="New list"
+            variant="accent"
+            onPress={() => setIsCreating(true)}
+          />
+        }
+      >
+        <ListsHeadline />
+      </ScreenHeader>
+      <ScreenList
+        data={activeLists}
+        renderItem={({ item }) => <ListCard list={item} />}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={activeLists.length > 0 ? <SectionTitle title="Your lists" /> : null}
+        ListFooterComponent={
+          templates.length > 0 ? <TemplateCarousel templates={templates} /> : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<ListsIllustration />}
+            title="No lists yet"
+            message="Type “Milk x2 3.49” and watch the total add up as you shop."
+            action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}
+          />
+        }
+      />
+      {isCreating && (
+        <ListFormSheet
+          title="New list"
+          submitLabel="Create list"
+          initialValues={{ title: '' }}
+          onSubmit={(values) =>
+            navigation.navigate('ListDetail', { listId: lists.createList(values).id })
+          }
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });
