@@ -1,0 +1,30 @@
+import type { DevEnvironment } from '@dev/DevEnvironment';
+import { createFakes } from '@dev/fakes/createFakes';
+import { mountPanel } from '@dev/panel/mountPanel';
+
+import { browserCryptoProvider } from './browserCryptoProvider';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { loadPersistedDatabase, persistStore } from './browserStorage';
+import { connectBrowserEvents } from './connectBrowserEvents';
+import { getBrowserLocale } from './getBrowserLocale';
+import './phoneFrame.css';
+
+export async function createBrowserEnvironment(): Promise<DevEnvironment> {
+  const sqlite = await loadPersistedDatabase();
+  const fakes = createFakes();
+  fakes.keyStore.store.setState({ promptResponse: 'ask' });
+  persistStore('keyStore', fakes.keyStore.store);
+  persistStore('notificationScheduler', fakes.notificationScheduler.store);
+  persistStore('sqlite', sqlite.store);
+  connectBrowserEvents(fakes);
+  return {
+    adapters: {
+      ...fakes,
+      openDatabase: sqlite.openDatabase,
+      cryptoProvider: browserCryptoProvider,
+      locale: getBrowserLocale(),
+      DateTimePicker: BrowserDateTimePicker,
+    },
+    startTools: (loadServices) => mountPanel({ fakes, sqlite, loadServices }),
+  };
+}

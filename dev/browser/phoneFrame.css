@@ -1,0 +1,45 @@
+/* A phone draws no focus ring or permanent scroll bar. */
+body input,
+body textarea {
+  outline: none;
+}
+
+body * {
+  scrollbar-width: none;
+}
+
+/* Without this, a touch on a drag handle scrolls the list. */
+[aria-label^='Reorder '] {
+  touch-action: none !important;
+  cursor: grab !important;
+}
+
+#root {
+  position: relative;
+  overflow: clip;
+}
+
+@media (min-width: 800px) {
+  html {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 32px;
+    overflow: hidden;
+    background: #d9dadd;
+  }
+
+  /* The transform makes the frame the containing block of fixed-position elements. */
+  html body {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    overflow: clip;
+    border-radius: 36px;
+    background: #000;
+    box-shadow:
+      0 0 0 8px #000,
+      0 24px 60px #00000059;
+    transform: translateZ(0);
+  }
+}

@@ -1,0 +1,29 @@
+import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
+import { createFakeKeyStore, type FakeKeyStore } from './createFakeKeyStore';
+import { createFakeLinkSource, type FakeLinkSource } from './createFakeLinkSource';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from './createFakeNotificationScheduler';
+import { createRecordingFakes, type RecordingFakes } from './createRecordingFakes';
+
+/** The fakes that the browser preview and the tests share, under their names in `Adapters`. */
+export interface Fakes extends RecordingFakes {
+  appLifecycle: FakeAppLifecycle;
+  backButton: FakeBackButton;
+  keyStore: FakeKeyStore;
+  linkSource: FakeLinkSource;
+  notificationScheduler: FakeNotificationScheduler;
+}
+
+export function createFakes(): Fakes {
+  return {
+    ...createRecordingFakes(),
+    appLifecycle: createFakeAppLifecycle(),
+    backButton: createFakeBackButton(),
+    keyStore: createFakeKeyStore(),
+    linkSource: createFakeLinkSource(),
+    notificationScheduler: createFakeNotificationScheduler(),
+  };
+}

@@ -1,0 +1,21 @@
+import { registerApp } from '@/registerApp';
+import { createServicesLoader } from '@/services/createServicesLoader';
+import { Platform } from 'react-native';
+
+import type { DevEnvironment } from './DevEnvironment';
+
+async function loadEnvironment(): Promise<DevEnvironment> {
+  if (Platform.OS === 'web') {
+    const { createBrowserEnvironment } = await import('./browser/createBrowserEnvironment');
+    return createBrowserEnvironment();
+  } else {
+    const { createPhoneEnvironment } = await import('./phone/createPhoneEnvironment');
+    return createPhoneEnvironment();
+  }
+}
+
+const environmentPromise = loadEnvironment();
+const loadServices = createServicesLoader(environmentPromise.then(({ adapters }) => adapters));
+
+registerApp(loadServices);
+void environmentPromise.then(({ startTools }) => startTools(loadServices));

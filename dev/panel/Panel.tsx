@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from 'react';
+
+import type { PanelProps } from './PanelProps';
+import { DataSection } from './sections/DataSection';
+import { KeyStoreSection } from './sections/KeyStoreSection';
+import { NotificationSection } from './sections/NotificationSection';
+import { SystemSection } from './sections/SystemSection';
+
+export function Panel(props: PanelProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <button
+        className="panel-toggle"
+        aria-label="Developer panel"
+        aria-expanded={isOpen}
+        onClick={() => setIsOpen(!isOpen)}
+      />
+      <div className="panel" data-open={isOpen}>
+        <h1>Developer panel</h1>
+        <p>Controls the stand-ins for the phone. It is not part of the app.</p>
+        <DataSection {...props} />
+        <NotificationSection {...props} />
+        <KeyStoreSection {...props} />
+        <SystemSection {...props} />
+      </div>
+    </>
+  );
+}

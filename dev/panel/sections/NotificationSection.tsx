@@ -1,0 +1,36 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { CheckboxControl, Section, SelectControl } from '@dev/panel/controls';
+import type { PanelProps } from '@dev/panel/PanelProps';
+
+export function NotificationSection({ fakes }: PanelProps): ReactNode {
+  const { store } = fakes.notificationScheduler;
+  const state = useStore(store);
+  const requests = [...state.pendingRequests].sort(
+    (first, second) => first.triggerAtMs - second.triggerAtMs,
+  );
+  return (
+    <Section title={`Notifications (${requests.length} scheduled)`} isInitiallyOpen>
+      <SelectControl
+        label="Notification permission"
+        options={['requestable', 'granted', 'blocked']}
+        value={state.permission}
+        onChange={(permission) => store.setState({ permission })}
+      />
+      <CheckboxControl
+        label="Scheduling fails"
+        isChecked={state.isFailing}
+        onChange={(isFailing) => store.setState({ isFailing })}
+      />
+      <ul aria-label="Scheduled notifications">
+        {requests.map(({ identifier, title, triggerAtMs }) => (
+          <li key={identifier}>
+            <time>{format(triggerAtMs, 'yyyy-MM-dd HH:mm')}</time> {title}
+          </li>
+        ))}
+      </ul>
+    </Section>
+  );
+}

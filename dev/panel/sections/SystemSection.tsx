@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Section } from '@dev/panel/controls';
+import type { PanelProps } from '@dev/panel/PanelProps';
+
+export function SystemSection({ fakes }: PanelProps): ReactNode {
+  const latestCalls = useStore(fakes.latestCalls);
+  return (
+    <Section title="System">
+      <button onClick={() => fakes.appLifecycle.emitEvent('background')}>Go to background</button>
+      <button onClick={() => fakes.appLifecycle.emitEvent('resume')}>Resume</button>
+      <ul aria-label="Latest system calls">
+        {Object.entries(latestCalls).map(([name, value]) => (
+          <li key={name}>
+            <b>{name}</b> {String(value)}
+          </li>
+        ))}
+      </ul>
+    </Section>
+  );
+}

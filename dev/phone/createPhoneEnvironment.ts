@@ -1,0 +1,19 @@
+import { createDeviceAdapters } from '@/adapters/createDeviceAdapters';
+import { registerDevMenuItems } from 'expo-dev-client';
+
+import type { DevEnvironment } from '@dev/DevEnvironment';
+import { loadSampleData } from '@dev/sampleData/loadSampleData';
+
+export function createPhoneEnvironment(): DevEnvironment {
+  return {
+    adapters: createDeviceAdapters(),
+    startTools(loadServices) {
+      void registerDevMenuItems([
+        {
+          name: 'Load sample data',
+          callback: async () => loadSampleData(await loadServices(), 'typical'),
+        },
+      ]);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { configureConnection } from '@/database/configureConnection';
+import type { Database } from '@/database/Database';
+import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SqlJsStatic, SqlValue, Statement } from 'sql.js';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const WRITE_STATEMENT_PATTERN =
+  /^\s*(insert|update|delete|create(?! table if not exists)|alter|drop)/i;
+
+export interface SqlJsDatabase {
+  store: StoreApi<{ isDiskFull: boolean; isOpenFailing: boolean }>;
+  openDatabase: () => Database;
+  exportBytes: () => Uint8Array;
+  /** `listener` runs before each write statement, and can throw to make that statement fail. */
+  subscribeToWrites: (listener: (sqlText: string) => void) => () => void;
+}
+
+/** Real SQLite in WebAssembly, behind the part of expo-sqlite's API that Drizzle calls. */
+export function createSqlJsDatabase(sqlJs: SqlJsStatic, bytes?: Uint8Array): SqlJsDatabase {
+  const connection = new sqlJs.Database(bytes);
+  const store = createStore(() => ({ isDiskFull: false, isOpenFailing: false }));
+  const writeListeners = new Set<(sqlText: string) => void>();
+
+  function executeStatement<Row>(
+    sqlText: string,
+    parameters: SqlValue[],
+    readRow: (statement: Statement) => Row,
+  ): object {
+    if (WRITE_STATEMENT_PATTERN.test(sqlText)) {
+      if (store.getState().isDiskFull) throw new Error('database or disk is full');
+      for (const listener of writeListeners) listener(sqlText);
+    }
+    const statement = connection.prepare(sqlText, parameters);
+    try {
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(readRow(statement));
+      return {
+        changes: connection.getRowsModified(),
+        getAllSync: () => rows,
+        getFirstSync: () => rows[0] ?? null,
+      };
+    } finally {
+      statement.free();
+    }
+  }
+
+  const client = {
+    prepareSync: (sqlText: string) => ({
+      executeSync: (parameters: SqlValue[]) =>
+        executeStatement(sqlText, parameters, (statement) => statement.getAsObject()),
+      executeForRawResultSync: (parameters: SqlValue[]) =>
+        executeStatement(sqlText, parameters, (statement) => statement.get()),
+    }),
+  };
+  // Drizzle's parameter type is the whole SQLiteDatabase class, but it calls only prepareSync.
+  const database = drizzle(client as unknown as SQLiteDatabase);
+
+  return {
+    store,
+    openDatabase() {
+      if (store.getState().isOpenFailing) throw new Error('unable to open database file');
+      return database;
+    },
+    exportBytes() {
+      const exportedBytes = connection.export();
+      // export() reopens the connection, which resets its pragmas.
+      configureConnection(database);
+      return exportedBytes;
+    },
+    subscribeToWrites(listener) {
+      writeListeners.add(listener);
+      return () => writeListeners.delete(listener);
+    },
+  };
+}
