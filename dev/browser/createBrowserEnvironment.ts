@@ -5,6 +5,7 @@ import { mountPanel } from '@dev/panel/mountPanel';
 import { browserCryptoProvider } from './browserCryptoProvider';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { loadPersistedDatabase, persistStore } from './browserStorage';
+import { chooseBrowserFile } from './chooseBrowserFile';
 import { connectBrowserEvents } from './connectBrowserEvents';
 import { getBrowserLocale } from './getBrowserLocale';
 import './phoneFrame.css';
@@ -13,6 +14,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const sqlite = await loadPersistedDatabase();
   const fakes = createFakes();
   fakes.keyStore.store.setState({ promptResponse: 'ask' });
+  fakes.filePicker.setChooser(chooseBrowserFile);
   persistStore('keyStore', fakes.keyStore.store);
   persistStore('notificationScheduler', fakes.notificationScheduler.store);
   persistStore('sqlite', sqlite.store);

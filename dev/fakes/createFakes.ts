@@ -1,5 +1,6 @@
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
+import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
 import { createFakeKeyStore, type FakeKeyStore } from './createFakeKeyStore';
 import { createFakeLinkSource, type FakeLinkSource } from './createFakeLinkSource';
 import {
@@ -12,6 +13,7 @@ import { createRecordingFakes, type RecordingFakes } from './createRecordingFake
 export interface Fakes extends RecordingFakes {
   appLifecycle: FakeAppLifecycle;
   backButton: FakeBackButton;
+  filePicker: FakeFilePicker;
   keyStore: FakeKeyStore;
   linkSource: FakeLinkSource;
   notificationScheduler: FakeNotificationScheduler;
@@ -22,6 +24,7 @@ export function createFakes(): Fakes {
     ...createRecordingFakes(),
     appLifecycle: createFakeAppLifecycle(),
     backButton: createFakeBackButton(),
+    filePicker: createFakeFilePicker(),
     keyStore: createFakeKeyStore(),
     linkSource: createFakeLinkSource(),
     notificationScheduler: createFakeNotificationScheduler(),

@@ -7,11 +7,19 @@ interface LatestCalls {
   openedSettings?: 'app' | 'security' | 'exactAlarm';
   sharedText?: string;
   copiedText?: string;
+  /** Null after the secret was cleared. */
+  copiedSecret?: { text: string; timeoutMs: number } | null;
+  hasDeletedTemporaryFiles?: boolean;
 }
 
 export interface RecordingFakes extends Pick<
   Adapters,
-  'haptics' | 'screenProtection' | 'systemSettings' | 'textSharing'
+  | 'deleteTemporaryFiles'
+  | 'haptics'
+  | 'screenProtection'
+  | 'secureClipboard'
+  | 'systemSettings'
+  | 'textSharing'
 > {
   latestCalls: StoreApi<LatestCalls>;
 }
@@ -21,6 +29,7 @@ export function createRecordingFakes(): RecordingFakes {
   const latestCalls = createStore<LatestCalls>(() => ({}));
   return {
     latestCalls,
+    deleteTemporaryFiles: async () => latestCalls.setState({ hasDeletedTemporaryFiles: true }),
     haptics: {
       playImpact: () => latestCalls.setState({ haptic: 'impact' }),
       playNotification: (haptic) => latestCalls.setState({ haptic }),
@@ -28,6 +37,11 @@ export function createRecordingFakes(): RecordingFakes {
     screenProtection: {
       setProtectionEnabled: async (isScreenProtected) =>
         latestCalls.setState({ isScreenProtected }),
+    },
+    secureClipboard: {
+      writeSecret: async (text, timeoutMs) =>
+        latestCalls.setState({ copiedSecret: { text, timeoutMs } }),
+      clearSecret: async () => latestCalls.setState({ copiedSecret: null }),
     },
     systemSettings: {
       openAppSettings: async () => latestCalls.setState({ openedSettings: 'app' }),

@@ -2,6 +2,8 @@ import type { Adapters } from '@/interfaces/Adapters';
 
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
+import { deleteTemporaryFiles } from './deleteTemporaryFiles';
+import { filePicker } from './filePicker';
 import { getDeviceLocale } from './getDeviceLocale';
 import { haptics } from './haptics';
 import { linkSource } from './linkSource';
@@ -13,19 +15,23 @@ import { systemSettings } from './systemSettings';
 import { textSharing } from './textSharing';
 import { keyStore } from './vault/keyStore';
 import { screenProtection } from './vault/screenProtection';
+import { secureClipboard } from './vault/secureClipboard';
 
 export function createDeviceAdapters(): Adapters {
   return {
     openDatabase,
+    deleteTemporaryFiles,
     appLifecycle,
     backButton,
     cryptoProvider: quickCryptoProvider,
+    filePicker,
     haptics,
     keyStore,
     linkSource,
     locale: getDeviceLocale(),
     notificationScheduler,
     screenProtection,
+    secureClipboard,
     systemSettings,
     textSharing,
     DateTimePicker: SystemDateTimePicker,

@@ -7,26 +7,32 @@ import type { BackButton } from './BackButton';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { DeviceLocale } from './DeviceLocale';
+import type { FilePicker } from './FilePicker';
 import type { Haptics } from './Haptics';
 import type { KeyStore } from './KeyStore';
 import type { LinkSource } from './LinkSource';
 import type { NotificationScheduler } from './NotificationScheduler';
 import type { ScreenProtection } from './ScreenProtection';
+import type { SecureClipboard } from './SecureClipboard';
 import type { SystemSettings } from './SystemSettings';
 import type { TextSharing } from './TextSharing';
 
 /** Everything that the app needs from the phone or a vendor. The entry point supplies it. */
 export interface Adapters {
   openDatabase: () => Database;
+  /** Deletes the photos and picked files that an interrupted process left in the cache. */
+  deleteTemporaryFiles: () => Promise<void>;
   appLifecycle: AppLifecycle;
   backButton: BackButton;
   cryptoProvider: CryptoProvider;
+  filePicker: FilePicker;
   haptics: Haptics;
   keyStore: KeyStore;
   linkSource: LinkSource;
   locale: DeviceLocale;
   notificationScheduler: NotificationScheduler;
   screenProtection: ScreenProtection;
+  secureClipboard: SecureClipboard;
   systemSettings: SystemSettings;
   textSharing: TextSharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -9,11 +9,13 @@ import {
   createPreferenceService,
   type PreferenceService,
 } from './settings/createPreferenceService';
+import { type ClipboardService, createClipboardService } from './vault/createClipboardService';
 import { createVaultService, type VaultService } from './vault/createVaultService';
 
 export interface Services {
   adapters: Adapters;
   birthdays: BirthdayService;
+  clipboard: ClipboardService;
   listItems: ListItemService;
   lists: ListService;
   preferences: PreferenceService;
@@ -23,6 +25,7 @@ export interface Services {
 
 /** The composition root. Rejects when the database cannot be opened or migrated. */
 export async function createServices(adapters: Adapters): Promise<Services> {
+  void adapters.deleteTemporaryFiles();
   const database = adapters.openDatabase();
   await prepareDatabase(database);
   const context = { ...adapters, database };
@@ -32,7 +35,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const lists = createListService(context, listItems);
   const birthdays = createBirthdayService(context);
   const vault = createVaultService(context);
+  const clipboard = createClipboardService(context);
   const reminders = createReminderService(context, [lists.store, listItems.store, birthdays.store]);
 
-  return { adapters, birthdays, listItems, lists, preferences, reminders, vault };
+  return { adapters, birthdays, clipboard, listItems, lists, preferences, reminders, vault };
 }

@@ -13,7 +13,7 @@ export function SystemSection({ fakes }: PanelProps): ReactNode {
       <ul aria-label="Latest system calls">
         {Object.entries(latestCalls).map(([name, value]) => (
           <li key={name}>
-            <b>{name}</b> {String(value)}
+            <b>{name}</b> {JSON.stringify(value)}
           </li>
         ))}
       </ul>

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 interface RowProps extends AccessibilityProps {
   title: string;
+  titleFont?: 'medium';
   subtitle?: string;
   titleBadge?: ReactNode;
   leading?: ReactNode;
@@ -19,6 +20,7 @@ interface RowProps extends AccessibilityProps {
 
 export function Row({
   title,
+  titleFont,
   subtitle,
   titleBadge,
   leading,
@@ -33,7 +35,7 @@ export function Row({
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <AppText variant="rowTitle" font={titleFont} numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           {titleBadge}
