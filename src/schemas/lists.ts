@@ -39,6 +39,13 @@ export const listItemSchema = z.object({
   reminderAt: localDateTimeSchema.nullable(),
 });
 
+export const itemHistorySchema = listItemSchema.pick({ name: true, unitPrice: true }).extend({
+  normalizedName: z.string(),
+  listKind: listSchema.shape.kind,
+  lastUsedAt: timestampSchema,
+});
+
+export type ItemHistoryEntry = z.infer<typeof itemHistorySchema>;
 export type List = z.infer<typeof listSchema>;
 export type ListFormValues = z.infer<typeof listFormSchema>;
 export type ListItem = z.infer<typeof listItemSchema>;
