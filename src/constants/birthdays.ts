@@ -1,6 +1,7 @@
 export const MIN_CALENDAR_YEAR = 1900;
 export const MAX_CALENDAR_YEAR = 2100;
 export const MAX_PERSON_NAME_LENGTH = 120;
+export const MAX_GIFT_IDEA_LENGTH = 500;
 export const CALENDARS = ['solar', 'lunar'] as const;
 
 export const REMINDER_OFFSETS = ['30d', '14d', '7d', '3d', '1d', '0d'] as const;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   CALENDARS,
   MAX_CALENDAR_YEAR,
+  MAX_GIFT_IDEA_LENGTH,
   MAX_PERSON_NAME_LENGTH,
   MIN_CALENDAR_YEAR,
   REMINDER_OFFSETS,
@@ -32,6 +33,15 @@ export const personSchema = z.object({
   contactId: z.string().nullable(),
 });
 
+export const giftIdeaSchema = z.object({
+  id: idSchema,
+  personId: idSchema,
+  text: createRequiredTextSchema('Enter a gift idea', MAX_GIFT_IDEA_LENGTH),
+  given: z.boolean(),
+  position: z.int().nonnegative(),
+});
+
+export type GiftIdea = z.infer<typeof giftIdeaSchema>;
 export type Person = z.infer<typeof personSchema>;
 export type PersonInput = Omit<Person, 'id' | 'contactId'>;
 export type Birthday = Pick<Person, 'calendar' | 'month' | 'day' | 'year' | 'leapMonth'>;
