@@ -16,6 +16,8 @@ interface FakeSchedulerState {
 
 export interface FakeNotificationScheduler extends NotificationScheduler {
   store: StoreApi<FakeSchedulerState>;
+  /** Removes and returns the requests whose time has come. */
+  deliverDueRequests: () => NotificationRequest[];
 }
 
 export function createFakeNotificationScheduler(): FakeNotificationScheduler {
@@ -31,6 +33,14 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
 
   return {
     store,
+    deliverDueRequests() {
+      const { pendingRequests } = store.getState();
+      const dueRequests = pendingRequests.filter(({ triggerAtMs }) => triggerAtMs <= Date.now());
+      store.setState({
+        pendingRequests: pendingRequests.filter((request) => !dueRequests.includes(request)),
+      });
+      return dueRequests;
+    },
     maxPendingCount: 60,
     getPermission: async () => store.getState().permission,
     async requestPermission() {

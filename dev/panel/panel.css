@@ -79,6 +79,13 @@
   background: #ececec;
 }
 
+.panel .panel-link {
+  padding: 0;
+  border: 0;
+  color: #666;
+  text-decoration: underline;
+}
+
 .panel input {
   accent-color: #007a33;
 }

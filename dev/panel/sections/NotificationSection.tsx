@@ -25,9 +25,12 @@ export function NotificationSection({ fakes }: PanelProps): ReactNode {
         onChange={(isFailing) => store.setState({ isFailing })}
       />
       <ul aria-label="Scheduled notifications">
-        {requests.map(({ identifier, title, triggerAtMs }) => (
+        {requests.map(({ identifier, title, triggerAtMs, url }) => (
           <li key={identifier}>
-            <time>{format(triggerAtMs, 'yyyy-MM-dd HH:mm')}</time> {title}
+            <time>{format(triggerAtMs, 'yyyy-MM-dd HH:mm')}</time> {title}{' '}
+            <button className="panel-link" onClick={() => fakes.linkSource.openUrl(url)}>
+              Tap
+            </button>
           </li>
         ))}
       </ul>

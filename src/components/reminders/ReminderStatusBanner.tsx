@@ -25,11 +25,18 @@ export function ReminderStatusBanner(): ReactNode {
     <Banner
       icon="notifications-off"
       message="Notifications are off, so your reminders won’t appear."
-      action={{
-        label: 'Open settings',
-        onPress: () =>
-          attemptDeviceAction(adapters.systemSettings.openAppSettings, 'Couldn’t open settings.'),
-      }}
+      action={
+        permission === 'requestable'
+          ? { label: 'Turn on notifications', onPress: reminders.requestPermission }
+          : {
+              label: 'Open settings',
+              onPress: () =>
+                attemptDeviceAction(
+                  adapters.systemSettings.openAppSettings,
+                  'Couldn’t open settings.',
+                ),
+            }
+      }
     />
   );
 }

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { attemptDeviceAction } from '@/components/ui/attemptAction';
+import { Touchable } from '@/components/ui/Touchable';
+import { useServices } from '@/providers/ServicesContext';
+
+/** Always shown on Android 12+, because no API reports whether exact alarms are allowed. */
+export function ExactAlarmLink(): ReactNode {
+  const { reminders, adapters } = useServices();
+  const { openExactAlarmSettings } = adapters.systemSettings;
+  if (!openExactAlarmSettings) return null;
+
+  const openSettings = (): void => {
+    // Existing alarms stay inexact until they are scheduled again.
+    reminders.invalidateSchedule();
+    attemptDeviceAction(openExactAlarmSettings, 'Couldn’t open settings.');
+  };
+
+  return (
+    <Touchable aria-label="Allow exact alarms" onPress={openSettings}>
+      <AppText variant="caption" color="textSecondary">
+        Android can delay reminders.{' '}
+        <AppText variant="caption" font="semibold" color="accentText">
+          Allow exact alarms
+        </AppText>
+      </AppText>
+    </Touchable>
+  );
+}
