@@ -1,0 +1,13 @@
+/** Settles as `promise` does, or rejects when it is still pending after `timeoutMs`. */
+export function rejectAfterTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`promise is still pending after timeoutMs ${timeoutMs}`)),
+      timeoutMs,
+    );
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
