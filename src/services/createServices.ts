@@ -36,7 +36,10 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const birthdays = createBirthdayService(context);
   const vault = createVaultService(context);
   const clipboard = createClipboardService(context);
-  const reminders = createReminderService(context, [lists.store, listItems.store, birthdays.store]);
+  const reminders = createReminderService(context, {
+    listStores: [lists.store, listItems.store],
+    birthdayStore: birthdays.store,
+  });
 
   return { adapters, birthdays, clipboard, listItems, lists, preferences, reminders, vault };
 }
