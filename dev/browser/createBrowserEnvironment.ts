@@ -1,4 +1,5 @@
 import type { DevEnvironment } from '@dev/DevEnvironment';
+import { createFakeAdSlot } from '@dev/fakes/createFakeAdSlot';
 import { createFakes } from '@dev/fakes/createFakes';
 import { mountPanel } from '@dev/panel/mountPanel';
 
@@ -13,8 +14,11 @@ import './phoneFrame.css';
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const sqlite = await loadPersistedDatabase();
   const fakes = createFakes();
+  const adSlot = createFakeAdSlot();
   fakes.keyStore.store.setState({ promptResponse: 'ask' });
   fakes.filePicker.setChooser(chooseBrowserFile);
+  persistStore('adSlot', adSlot.store);
+  persistStore('billing', fakes.billing.store);
   persistStore('keyStore', fakes.keyStore.store);
   persistStore('notificationScheduler', fakes.notificationScheduler.store);
   persistStore('sqlite', sqlite.store);
@@ -22,11 +26,12 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   return {
     adapters: {
       ...fakes,
+      adSlot,
       openDatabase: sqlite.openDatabase,
       cryptoProvider: browserCryptoProvider,
       locale: getBrowserLocale(),
       DateTimePicker: BrowserDateTimePicker,
     },
-    startTools: (loadServices) => mountPanel({ fakes, sqlite, loadServices }),
+    startTools: (loadServices) => mountPanel({ fakes, adSlot, sqlite, loadServices }),
   };
 }

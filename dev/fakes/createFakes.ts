@@ -1,3 +1,6 @@
+import { createFakeBilling, type FakeBilling } from '@test/fakes/createFakeBilling';
+
+import packageJson from '../../package.json';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
@@ -12,7 +15,9 @@ import { createRecordingFakes, type RecordingFakes } from './createRecordingFake
 /** The fakes that the browser preview and the tests share, under their names in `Adapters`. */
 export interface Fakes extends RecordingFakes {
   appLifecycle: FakeAppLifecycle;
+  appVersion: string;
   backButton: FakeBackButton;
+  billing: FakeBilling;
   filePicker: FakeFilePicker;
   keyStore: FakeKeyStore;
   linkSource: FakeLinkSource;
@@ -23,7 +28,9 @@ export function createFakes(): Fakes {
   return {
     ...createRecordingFakes(),
     appLifecycle: createFakeAppLifecycle(),
+    appVersion: packageJson.version,
     backButton: createFakeBackButton(),
+    billing: createFakeBilling(),
     filePicker: createFakeFilePicker(),
     keyStore: createFakeKeyStore(),
     linkSource: createFakeLinkSource(),

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { PanelProps } from './PanelProps';
+import { AdSection } from './sections/AdSection';
+import { BillingSection } from './sections/BillingSection';
 import { DataSection } from './sections/DataSection';
 import { KeyStoreSection } from './sections/KeyStoreSection';
 import { NotificationSection } from './sections/NotificationSection';
@@ -22,6 +24,8 @@ export function Panel(props: PanelProps): ReactNode {
         <DataSection {...props} />
         <NotificationSection {...props} />
         <KeyStoreSection {...props} />
+        <AdSection {...props} />
+        <BillingSection {...props} />
         <SystemSection {...props} />
       </div>
     </>

@@ -4,6 +4,7 @@ import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import { filePicker } from './filePicker';
+import { getAppVersion } from './getAppVersion';
 import { getDeviceLocale } from './getDeviceLocale';
 import { haptics } from './haptics';
 import { linkSource } from './linkSource';
@@ -17,11 +18,13 @@ import { keyStore } from './vault/keyStore';
 import { screenProtection } from './vault/screenProtection';
 import { secureClipboard } from './vault/secureClipboard';
 
-export function createDeviceAdapters(): Adapters {
+/** The entry point adds the vendors' adapters. */
+export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
   return {
     openDatabase,
     deleteTemporaryFiles,
     appLifecycle,
+    appVersion: getAppVersion(),
     backButton,
     cryptoProvider: quickCryptoProvider,
     filePicker,

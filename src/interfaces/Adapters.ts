@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { Database } from '@/database/Database';
 
+import type { AdSlot } from './AdSlot';
+import type { Billing } from './Billing';
 import type { AppLifecycle } from './AppLifecycle';
 import type { BackButton } from './BackButton';
 import type { CryptoProvider } from './CryptoProvider';
@@ -22,7 +24,12 @@ export interface Adapters {
   openDatabase: () => Database;
   /** Deletes the photos and picked files that an interrupted process left in the cache. */
   deleteTemporaryFiles: () => Promise<void>;
+  /** Null when no ad vendor is connected. */
+  adSlot: AdSlot | null;
+  /** Null when no billing vendor is connected. */
+  billing: Billing | null;
   appLifecycle: AppLifecycle;
+  appVersion: string;
   backButton: BackButton;
   cryptoProvider: CryptoProvider;
   filePicker: FilePicker;

@@ -10,6 +10,7 @@ import {
   type PreferenceService,
 } from './settings/createPreferenceService';
 import { type ClipboardService, createClipboardService } from './vault/createClipboardService';
+import { createUpgradeService, type UpgradeService } from './upgrade/createUpgradeService';
 import { createVaultService, type VaultService } from './vault/createVaultService';
 
 export interface Services {
@@ -20,6 +21,7 @@ export interface Services {
   lists: ListService;
   preferences: PreferenceService;
   reminders: ReminderService;
+  upgrade: UpgradeService;
   vault: VaultService;
 }
 
@@ -35,11 +37,22 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const lists = createListService(context, listItems);
   const birthdays = createBirthdayService(context);
   const vault = createVaultService(context);
+  const upgrade = createUpgradeService(context);
   const clipboard = createClipboardService(context);
   const reminders = createReminderService(context, {
     listStores: [lists.store, listItems.store],
     birthdayStore: birthdays.store,
   });
 
-  return { adapters, birthdays, clipboard, listItems, lists, preferences, reminders, vault };
+  return {
+    adapters,
+    birthdays,
+    clipboard,
+    listItems,
+    lists,
+    preferences,
+    reminders,
+    upgrade,
+    vault,
+  };
 }

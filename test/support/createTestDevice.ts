@@ -28,6 +28,7 @@ export async function createTestDevice(overrides: Partial<Adapters> = {}) {
   const fakes = createFakes();
   const adapters: Adapters = {
     ...fakes,
+    adSlot: null,
     openDatabase: sqlite.openDatabase,
     cryptoProvider: nodeCryptoProvider,
     locale: TEST_LOCALE,
