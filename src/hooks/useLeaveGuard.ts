@@ -9,14 +9,17 @@ export interface LeaveGuard {
   leaveScreen: (navigate?: () => void) => void;
 }
 
-/** Intercepts navigation away from a changed form. Pair it with `DiscardChangesDialog`. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
+/**
+ * Intercepts navigation away from a changed form. Pair it with `DiscardChangesDialog`. A form that
+ * saves itself passes `attemptSave`, and then asks only when that returns false.
+ */
+export function useLeaveGuard(hasUnsavedChanges: boolean, attemptSave?: () => boolean): LeaveGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isLeaveAllowedRef.current) navigation.dispatch(data.action);
+    if (isLeaveAllowedRef.current || attemptSave?.()) navigation.dispatch(data.action);
     else setPendingAction(data.action);
   });
 

@@ -18,7 +18,8 @@ export type RootStackParamList = {
   PersonEdit: { personId?: string };
   ContactsImport: undefined;
   MemoEdit: { memoId?: string };
-  QuoteEdit: { quoteId?: string };
+  /** A new quote starts with the book and author of the quote `bookQuoteId`. */
+  QuoteEdit: { quoteId?: string; bookQuoteId?: string };
   Search: undefined;
   VaultEntry: { entryId: string };
   VaultEntryEdit: { entryType: VaultEntryType; entryId?: string };

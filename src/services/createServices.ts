@@ -4,6 +4,8 @@ import type { Adapters } from '@/interfaces/Adapters';
 import { type BirthdayService, createBirthdayService } from './birthdays/createBirthdayService';
 import { createListItemService, type ListItemService } from './lists/createListItemService';
 import { createListService, type ListService } from './lists/createListService';
+import { createMemoService, type MemoService } from './notes/createMemoService';
+import { createQuoteService, type QuoteService } from './notes/createQuoteService';
 import { createReminderService, type ReminderService } from './reminders/createReminderService';
 import {
   createPreferenceService,
@@ -19,7 +21,9 @@ export interface Services {
   clipboard: ClipboardService;
   listItems: ListItemService;
   lists: ListService;
+  memos: MemoService;
   preferences: PreferenceService;
+  quotes: QuoteService;
   reminders: ReminderService;
   upgrade: UpgradeService;
   vault: VaultService;
@@ -36,6 +40,8 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const listItems = createListItemService(context);
   const lists = createListService(context, listItems);
   const birthdays = createBirthdayService(context);
+  const memos = createMemoService(context);
+  const quotes = createQuoteService(context);
   const vault = createVaultService(context);
   const upgrade = createUpgradeService(context);
   const clipboard = createClipboardService(context);
@@ -50,7 +56,9 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     clipboard,
     listItems,
     lists,
+    memos,
     preferences,
+    quotes,
     reminders,
     upgrade,
     vault,

@@ -11,6 +11,7 @@ interface CardProps {
   isInverse?: boolean;
   accessibilityLabel?: string;
   onPress?: () => void;
+  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -19,6 +20,7 @@ export function Card({
   isInverse = false,
   accessibilityLabel,
   onPress,
+  onLongPress,
   style,
   children,
 }: CardProps): ReactNode {
@@ -26,7 +28,12 @@ export function Card({
   const cardStyle = [styles.card, isInverse && styles.inverse, style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={cardStyle}
+    >
       {children}
     </Touchable>
   );

@@ -7,9 +7,9 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 interface RowProps extends AccessibilityProps {
-  title: string;
+  title: ReactNode;
   titleFont?: 'medium';
-  subtitle?: string;
+  subtitle?: ReactNode;
   titleBadge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
