@@ -5,6 +5,7 @@ interface LatestCalls {
   haptic?: 'impact' | 'success' | 'error';
   isScreenProtected?: boolean;
   openedSettings?: 'app' | 'security' | 'exactAlarm';
+  openedUrl?: string;
   sharedText?: string;
   copiedText?: string;
   /** Null after the secret was cleared. */
@@ -16,6 +17,7 @@ export interface RecordingFakes extends Pick<
   Adapters,
   | 'deleteTemporaryFiles'
   | 'haptics'
+  | 'openWebPage'
   | 'screenProtection'
   | 'secureClipboard'
   | 'systemSettings'
@@ -30,6 +32,7 @@ export function createRecordingFakes(): RecordingFakes {
   return {
     latestCalls,
     deleteTemporaryFiles: async () => latestCalls.setState({ hasDeletedTemporaryFiles: true }),
+    openWebPage: async (openedUrl) => latestCalls.setState({ openedUrl }),
     haptics: {
       playImpact: () => latestCalls.setState({ haptic: 'impact' }),
       playNotification: (haptic) => latestCalls.setState({ haptic }),

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { Adapters } from '@/interfaces/Adapters';
 
 import { appLifecycle } from './appLifecycle';
@@ -23,6 +25,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
   return {
     openDatabase,
     deleteTemporaryFiles,
+    openWebPage: (url) => Linking.openURL(url),
     appLifecycle,
     appVersion: getAppVersion(),
     backButton,

@@ -24,6 +24,8 @@ export interface Adapters {
   openDatabase: () => Database;
   /** Deletes the photos and picked files that an interrupted process left in the cache. */
   deleteTemporaryFiles: () => Promise<void>;
+  /** Opens an http or https `url` in the phone's browser. */
+  openWebPage: (url: string) => Promise<void>;
   /** Null when no ad vendor is connected. */
   adSlot: AdSlot | null;
   /** Null when no billing vendor is connected. */

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -20,6 +20,8 @@ interface GroupedListProps<Item> {
   header?: ReactNode;
   footer?: ReactElement | null;
   emptyState?: ReactElement;
+  /** The list returns to its top when this value, such as a search query, changes. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list that draws each group as one card under its title. */
@@ -30,7 +32,12 @@ export function GroupedList<Item>({
   header,
   footer,
   emptyState,
+  scrollResetKey,
 }: GroupedListProps<Item>): ReactNode {
+  const listRef = useRef<FlatList>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   const rows = useMemo(
     () =>
       groups.flatMap(({ title, items }) =>
@@ -45,6 +52,7 @@ export function GroupedList<Item>({
   );
   return (
     <ScreenList
+      ref={listRef}
       data={rows}
       keyExtractor={({ item }) => getKey(item)}
       // The empty last child adds one gap below the header, and none when it renders nothing.

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,7 @@ const WINDOW_SIZE_IN_SCREENS = 5;
 export function ScreenList<Item>({
   contentContainerStyle,
   ...listProps
-}: FlatListProps<Item>): ReactNode {
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <FlatList

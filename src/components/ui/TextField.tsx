@@ -22,6 +22,8 @@ const SECRET_INPUT_PROPS: TextInputProps = {
 export interface TextFieldProps extends FieldProps, AppTextInputProps {
   /** Masks the text, adds a reveal button, and turns off autocorrect and autofill. */
   isSecret?: boolean;
+  /** Turns off autocorrect and autofill without masking the text. */
+  isPrivate?: boolean;
   prefix?: string;
   trailing?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function TextField({
   hint,
   containerStyle,
   isSecret = false,
+  isPrivate = isSecret,
   prefix,
   trailing,
   style,
@@ -52,7 +55,9 @@ export function TextField({
         <AppTextInput
           aria-label={label}
           secureTextEntry={isSecret && !isRevealed}
-          {...(isSecret && SECRET_INPUT_PROPS)}
+          // Android keyboards may ignore autoCorrect, but do not learn from a password input type.
+          keyboardType={isRevealed ? 'visible-password' : undefined}
+          {...(isPrivate && SECRET_INPUT_PROPS)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -16,7 +16,11 @@ export function attemptWrite(write: () => void): boolean {
 }
 
 /** As `attemptWrite`, for a `write` that returns its undo function. Offers that in a toast. */
-export function attemptUndoableWrite(message: string, write: () => () => void): boolean {
+export function attemptUndoableWrite(
+  message: string,
+  write: () => () => void,
+  tag?: string,
+): boolean {
   return attemptWrite(() => {
     const undoWrite = write();
     let isUndone = false;
@@ -27,11 +31,16 @@ export function attemptUndoableWrite(message: string, write: () => () => void): 
           if (!isUndone) undoWrite();
           isUndone = true;
         } catch {
-          showToast({ outcome: 'error', message: 'Couldn’t undo. Free up some storage.', action });
+          showToast({
+            outcome: 'error',
+            message: 'Couldn’t undo. Free up some storage.',
+            action,
+            tag,
+          });
         }
       },
     };
-    showToast({ message, action });
+    showToast({ message, action, tag });
   });
 }
 

@@ -12,13 +12,23 @@ export interface ToastContent {
   outcome?: 'success' | 'error';
   icon?: IconName;
   action?: ButtonAction;
+  /** Identifies the toast for `hideTaggedToast`. */
+  tag?: string;
 }
+
+let latestTag: string | undefined;
 
 export function hideToast(): void {
   Toast.hide();
 }
 
+/** Hides the current toast only if it has `tag`. */
+export function hideTaggedToast(tag: string): void {
+  if (latestTag === tag) hideToast();
+}
+
 export function showToast(content: ToastContent): void {
+  latestTag = content.tag;
   const needsReaction = content.action !== undefined || content.outcome === 'error';
   Toast.show({
     type: 'card',
