@@ -3,6 +3,7 @@ import { createFakeBilling, type FakeBilling } from '@test/fakes/createFakeBilli
 import packageJson from '../../package.json';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
+import { createFakeContactSource, type FakeContactSource } from './createFakeContactSource';
 import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
 import { createFakeKeyStore, type FakeKeyStore } from './createFakeKeyStore';
 import { createFakeLinkSource, type FakeLinkSource } from './createFakeLinkSource';
@@ -18,6 +19,7 @@ export interface Fakes extends RecordingFakes {
   appVersion: string;
   backButton: FakeBackButton;
   billing: FakeBilling;
+  contactSource: FakeContactSource;
   filePicker: FakeFilePicker;
   keyStore: FakeKeyStore;
   linkSource: FakeLinkSource;
@@ -31,6 +33,7 @@ export function createFakes(): Fakes {
     appVersion: packageJson.version,
     backButton: createFakeBackButton(),
     billing: createFakeBilling(),
+    contactSource: createFakeContactSource(),
     filePicker: createFakeFilePicker(),
     keyStore: createFakeKeyStore(),
     linkSource: createFakeLinkSource(),

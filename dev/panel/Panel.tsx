@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { PanelProps } from './PanelProps';
 import { AdSection } from './sections/AdSection';
 import { BillingSection } from './sections/BillingSection';
+import { ContactSection } from './sections/ContactSection';
 import { DataSection } from './sections/DataSection';
 import { KeyStoreSection } from './sections/KeyStoreSection';
 import { NotificationSection } from './sections/NotificationSection';
@@ -26,6 +27,7 @@ export function Panel(props: PanelProps): ReactNode {
         <KeyStoreSection {...props} />
         <AdSection {...props} />
         <BillingSection {...props} />
+        <ContactSection {...props} />
         <SystemSection {...props} />
       </div>
     </>

@@ -4,6 +4,7 @@ import type { Adapters } from '@/interfaces/Adapters';
 
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
+import { contactSource } from './birthdays/contactSource';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import { filePicker } from './filePicker';
 import { getAppVersion } from './getAppVersion';
@@ -29,6 +30,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
     appLifecycle,
     appVersion: getAppVersion(),
     backButton,
+    contactSource,
     cryptoProvider: quickCryptoProvider,
     filePicker,
     haptics,

@@ -6,6 +6,7 @@ import type { AdSlot } from './AdSlot';
 import type { Billing } from './Billing';
 import type { AppLifecycle } from './AppLifecycle';
 import type { BackButton } from './BackButton';
+import type { ContactSource } from './ContactSource';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { DeviceLocale } from './DeviceLocale';
@@ -33,6 +34,7 @@ export interface Adapters {
   appLifecycle: AppLifecycle;
   appVersion: string;
   backButton: BackButton;
+  contactSource: ContactSource;
   cryptoProvider: CryptoProvider;
   filePicker: FilePicker;
   haptics: Haptics;

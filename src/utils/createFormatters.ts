@@ -30,6 +30,8 @@ export interface Formatters {
 // Constructing an Intl formatter is slow on Hermes, so each one is created on first use and kept.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
+// Formatting is a native call on Hermes, and each reminder plan formats the same dates again.
+const dateTexts = new Map<string, string>();
 
 function getCached<Value>(cache: Map<string, Value>, key: string, createValue: () => Value): Value {
   const value = cache.get(key) ?? createValue();
@@ -75,7 +77,9 @@ export function createFormatters(locale: DeviceLocale, preferredSymbol: string |
   }
 
   function formatDate(date: CalendarDate, style: keyof typeof DATE_STYLES): string {
-    return formatWallClock(`${date}T12:00`, DATE_STYLES[style]);
+    return getCached(dateTexts, `${languageTag} ${style} ${date}`, () =>
+      formatWallClock(`${date}T12:00`, DATE_STYLES[style]),
+    );
   }
 
   return {

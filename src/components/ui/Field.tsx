@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 export interface FieldProps {
   label: string;
   error?: string;
+  /** For a narrow field, whose parent shows `error` in a wider `FieldError`. */
+  isErrorTextHidden?: boolean;
   /** Shown under the field while there is no `error`. */
   hint?: string;
   containerStyle?: StyleProp<ViewStyle>;
@@ -18,6 +20,7 @@ export interface FieldProps {
 export function Field({
   label,
   error,
+  isErrorTextHidden = false,
   hint,
   containerStyle,
   children,
@@ -29,17 +32,25 @@ export function Field({
         {label}
       </AppText>
       {children}
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      {error && !isErrorTextHidden ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <AppText variant="caption" color="textSecondary">
           {hint}
         </AppText>
       ) : null}
     </View>
+  );
+}
+
+interface FieldErrorProps {
+  message: string;
+}
+
+export function FieldError({ message }: FieldErrorProps): ReactNode {
+  return (
+    <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+      {message}
+    </AppText>
   );
 }
 

@@ -12,11 +12,18 @@ import { Touchable } from './Touchable';
 export interface SelectOption<Value> {
   value: Value;
   label: string;
+  /** A second name, shown under `label` in the grid. */
+  caption?: string;
+}
+
+function formatOption({ label, caption }: SelectOption<unknown>): string {
+  return caption ? `${label} · ${caption}` : label;
 }
 
 interface SelectFieldProps<Value> extends FieldProps {
   options: SelectOption<Value>[];
-  value: Value;
+  /** Null until the user has chosen. */
+  value: Value | null;
   columnCount: number;
   onChange: (value: Value) => void;
 }
@@ -31,7 +38,8 @@ export function SelectField<Value extends string | number>({
 }: SelectFieldProps<Value>): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = options.find((option) => option.value === value)?.label ?? String(value);
+  const selectedOption = options.find((option) => option.value === value);
+  const selectedLabel = selectedOption ? formatOption(selectedOption) : String(value ?? 'Choose');
 
   function selectValue(nextValue: Value): void {
     setIsOpen(false);
@@ -46,7 +54,11 @@ export function SelectField<Value extends string | number>({
           onPress={() => setIsOpen(true)}
           style={styles.trigger}
         >
-          <AppText variant="rowTitle" font="regular">
+          <AppText
+            variant="rowTitle"
+            font="regular"
+            color={value === null ? 'textSecondary' : 'text'}
+          >
             {selectedLabel}
           </AppText>
         </Touchable>
@@ -58,7 +70,7 @@ export function SelectField<Value extends string | number>({
               <Touchable
                 key={option.value}
                 role="radio"
-                aria-label={option.label}
+                aria-label={formatOption(option)}
                 aria-checked={option.value === value}
                 onPress={() => selectValue(option.value)}
                 style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
@@ -71,6 +83,15 @@ export function SelectField<Value extends string | number>({
                   >
                     {option.label}
                   </AppText>
+                  {option.caption ? (
+                    <AppText
+                      variant="small"
+                      align="center"
+                      color={option.value === value ? 'textOnAccent' : 'textSecondary'}
+                    >
+                      {option.caption}
+                    </AppText>
+                  ) : null}
                 </View>
               </Touchable>
             ))}
@@ -82,12 +103,13 @@ export function SelectField<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  trigger: { flex: 1, paddingHorizontal: 14 },
+  trigger: { flex: 1, paddingLeft: 14, paddingRight: SPACING.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
   cell: { padding: SPACING.xs },
   option: {
     justifyContent: 'center',
     minHeight: 44,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field,
     backgroundColor: colors.divider,
   },

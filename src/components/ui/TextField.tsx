@@ -31,6 +31,7 @@ export interface TextFieldProps extends FieldProps, AppTextInputProps {
 export function TextField({
   label,
   error,
+  isErrorTextHidden,
   hint,
   containerStyle,
   isSecret = false,
@@ -45,7 +46,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Field label={label} error={error} hint={hint} containerStyle={containerStyle}>
+    <Field
+      label={label}
+      error={error}
+      isErrorTextHidden={isErrorTextHidden}
+      hint={hint}
+      containerStyle={containerStyle}
+    >
       <FieldOutline isFocused={isFocused} hasError={Boolean(error)}>
         {prefix ? (
           <AppText color="textSecondary" style={styles.prefix}>
