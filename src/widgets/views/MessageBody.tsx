@@ -1,0 +1,58 @@
+'use no memo';
+
+import type { ReactElement } from 'react';
+import { FlexWidget } from 'react-native-android-widget';
+
+import { SPACING, TINTS } from '@/constants/theme';
+
+import { WidgetIcon } from './WidgetIcon';
+import { getBodyHeightDp, getLineHeightDp } from './widgetLayout';
+import { WIDGET_MESSAGES, type WidgetMessageName } from './widgetMessages';
+import { WidgetText } from './WidgetText';
+import type { WidgetTheme } from './WidgetTheme';
+
+const ICON_DIAMETER_DP = 48;
+
+interface MessageBodyProps {
+  theme: WidgetTheme;
+  messageName: WidgetMessageName;
+}
+
+/** Omits the icon, and then the hint, when the widget is too short for them. */
+export function MessageBody({
+  theme: { colors, metrics },
+  messageName,
+}: MessageBodyProps): ReactElement {
+  const { icon, tint, title, hint } = WIDGET_MESSAGES[messageName];
+  const remainingHeightDp = getBodyHeightDp(metrics) - 2 * getLineHeightDp(metrics);
+  const hasIcon = remainingHeightDp >= ICON_DIAMETER_DP + SPACING.lg;
+  return (
+    <FlexWidget
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: SPACING.sm,
+      }}
+    >
+      {hasIcon && (
+        <WidgetIcon
+          name={icon}
+          diameterDp={ICON_DIAMETER_DP}
+          color={colors[TINTS[tint].foreground]}
+          backgroundColor={colors[TINTS[tint].background]}
+        />
+      )}
+      <WidgetText
+        text={title}
+        color={colors.text}
+        font="semibold"
+        style={{ marginTop: hasIcon ? SPACING.sm : 0 }}
+      />
+      {remainingHeightDp >= 0 && (
+        <WidgetText text={hint} color={colors.textSecondary} size="caption" />
+      )}
+    </FlexWidget>
+  );
+}
