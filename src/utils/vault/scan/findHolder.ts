@@ -1,0 +1,52 @@
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+
+import { findLabelledValues } from './findLabelledValues';
+import { NON_NAME_WORDS } from './nonNameWords';
+
+const HOLDER_LABEL_PATTERN =
+  /\b(?:(?:account |card ?)?holder(?:['’]?s)?(?: name)?|(?:account|customer) name|name on card|^name|prepared for|(?:konto|karten)inhaber(?:in)?|titulaire(?: du compte)?|titular(?:es)?|intestatario|intestato a|rekeninghouder)\b/gi;
+const NAME_PATTERN =
+  /^\p{Lu}[\p{L}'’.-]{0,24}(?: (?:\p{Lu}[\p{L}'’.-]{0,24}|&|d[aeiou][lnrs]?|la|v[ao]n|bin)){1,6}$/u;
+const TITLE_PATTERN = /^(?:mr|mrs|ms|miss|mx|dr|herrn?|frau|mme|mlle|monsieur|madame)\.? /i;
+const STREET_PATTERN =
+  /^\d{1,5} [\w .]{2,30} (?:st|street|rd|road|ave|avenue|ln|lane|dr|drive|blvd|way|court)\b/i;
+const CARD_DIGITS_PATTERN = /\d{4}/;
+
+function isName(text: string): boolean {
+  if (!NAME_PATTERN.test(text) || !/\p{L}{2}/u.test(text)) return false;
+  const words = normalizeSearchText(text).replaceAll('.', '').split(' ');
+  return !words.some((word) => NON_NAME_WORDS.has(word) || /(?:bank|karte)$/.test(word));
+}
+
+/** The holder is usually printed below the number, and the issuer and the product above it. */
+function findNameOnCard(lines: string[]): string | undefined {
+  const numberLineIndex = Math.max(
+    lines.findIndex((line) => CARD_DIGITS_PATTERN.test(line)),
+    0,
+  );
+  return [...lines.slice(numberLineIndex), ...lines.slice(0, numberLineIndex).reverse()]
+    .flatMap((line) => line.split(/[\t\d]|\b(?:valid|good thru|exp|expires|visa|mastercard)\b/i))
+    .map((part) => part.trim())
+    .find(isName);
+}
+
+/** The addressee of a statement has a title, or stands above a street address. */
+function findAddressee(lines: string[]): string | undefined {
+  const rows = lines.map((line) => line.split('\t'));
+  const firstCells = rows.map(([cell = '']) => cell);
+  return (
+    rows.flat().find((cell) => TITLE_PATTERN.test(cell) && isName(cell)) ??
+    firstCells.find(
+      (cell, index) => STREET_PATTERN.test(firstCells[index + 1] ?? '') && isName(cell),
+    )
+  );
+}
+
+export function findHolder(text: string, isCard: boolean): string | undefined {
+  const [labelledName] = findLabelledValues(text, {
+    labelPattern: HOLDER_LABEL_PATTERN,
+    parseValue: (valueText) => (isName(valueText) ? valueText : undefined),
+  });
+  const lines = text.split('\n');
+  return labelledName ?? (isCard ? findNameOnCard(lines) : findAddressee(lines));
+}
