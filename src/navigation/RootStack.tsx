@@ -5,6 +5,7 @@ import { PersonEditScreen } from '@/screens/birthdays/PersonEditScreen';
 import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { PassphraseScreen } from '@/screens/vault/PassphraseScreen';
 import { VaultEntryEditScreen } from '@/screens/vault/VaultEntryEditScreen';
+import { VaultImportScreen } from '@/screens/vault/VaultImportScreen';
 
 import { renderVaultGate } from './renderVaultGate';
 import type { RootStackParamList } from './routes';
@@ -28,6 +29,7 @@ export function RootStack(): ReactNode {
       />
       <Stack.Group screenLayout={renderVaultGate}>
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
+        <Stack.Screen name="VaultImport" component={VaultImportScreen} />
         <Stack.Screen name="Passphrase" component={PassphraseScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -13,6 +13,10 @@ import {
 } from './settings/createPreferenceService';
 import { type ClipboardService, createClipboardService } from './vault/createClipboardService';
 import { createUpgradeService, type UpgradeService } from './upgrade/createUpgradeService';
+import {
+  createPasswordImportService,
+  type PasswordImportService,
+} from './vault/createPasswordImportService';
 import { createVaultService, type VaultService } from './vault/createVaultService';
 
 export interface Services {
@@ -22,6 +26,7 @@ export interface Services {
   listItems: ListItemService;
   lists: ListService;
   memos: MemoService;
+  passwordImport: PasswordImportService;
   preferences: PreferenceService;
   quotes: QuoteService;
   reminders: ReminderService;
@@ -45,6 +50,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const vault = createVaultService(context);
   const upgrade = createUpgradeService(context);
   const clipboard = createClipboardService(context);
+  const passwordImport = createPasswordImportService(context, vault);
   const reminders = createReminderService(context, {
     listStores: [lists.store, listItems.store],
     birthdayStore: birthdays.store,
@@ -57,6 +63,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     listItems,
     lists,
     memos,
+    passwordImport,
     preferences,
     quotes,
     reminders,

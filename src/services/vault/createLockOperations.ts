@@ -29,6 +29,8 @@ interface UnlockResult {
 
 type DataKeySource = (attempt: UnlockAttempt) => Promise<DataKeySourceResult>;
 
+type LockReason = 'user' | 'navigation' | 'timeout';
+
 interface LockState {
   isUnlocking: boolean;
   lastStatus: UnlockStatus | null;
@@ -46,7 +48,9 @@ export interface LockOperations {
   recoverWithPassphrase: (passphrase: string) => Promise<UnlockResult>;
   /** Erases a locked vault and unlocks an empty one. Call it only after the user confirms. */
   createNewVault: () => Promise<UnlockResult>;
-  lock: (reason?: 'user' | 'navigation' | 'timeout') => void;
+  lock: (reason?: LockReason) => void;
+  /** `listener` runs after each call of `lock`, also when the vault was locked already. */
+  subscribeToLock: (listener: (reason: LockReason) => void) => void;
 }
 
 export function createLockOperations(
@@ -61,6 +65,8 @@ export function createLockOperations(
     isPromptDue: true,
     backgroundSinceMs: null,
   }));
+
+  const lockListeners: ((reason: LockReason) => void)[] = [];
 
   async function openSessionFrom(getDataKey: DataKeySource): Promise<UnlockStatus> {
     const isAborted = session.createAbortCheck();
@@ -85,14 +91,15 @@ export function createLockOperations(
     return { status };
   }
 
-  const lock: LockOperations['lock'] = (reason = 'user') => {
+  function lockVault(reason: LockReason = 'user'): void {
     const wasUnlocked = session.store.getState().isUnlocked;
     drafts.persistDrafts();
     session.closeSession();
     if (reason === 'navigation' || (reason === 'timeout' && wasUnlocked)) {
       lockStore.setState({ isPromptDue: true, lastStatus: null });
     }
-  };
+    for (const listener of lockListeners) listener(reason);
+  }
 
   appLifecycle.subscribe('background', () => {
     lockStore.setState({ backgroundSinceMs: Date.now() });
@@ -105,13 +112,14 @@ export function createLockOperations(
     const { backgroundSinceMs } = lockStore.getState();
     if (backgroundSinceMs === null) return;
     const elapsedMs = Date.now() - backgroundSinceMs;
-    if (elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS) lock('timeout');
+    if (elapsedMs < 0 || elapsedMs >= LOCK_TIMEOUT_MS) lockVault('timeout');
     lockStore.setState({ backgroundSinceMs: null });
   });
 
   return {
     lockStore,
-    lock,
+    lock: lockVault,
+    subscribeToLock: (listener) => void lockListeners.push(listener),
     unlock: (preferredSlot = 'biometric') =>
       runUnlock((attempt) => getKeyFromKeyStore(context, attempt, preferredSlot)),
     recoverWithPassphrase: (passphrase) =>

@@ -1,0 +1,53 @@
+import { parse } from 'papaparse';
+
+import { MAX_IMPORT_ROW_COUNT } from '@/constants/passwordImport';
+
+import { isHeaderRow } from './csvColumns';
+
+const DELIMITERS = [',', ';', '\t'];
+const HEADER_SEARCH_LENGTH = 16_384;
+
+export interface CsvRow {
+  /** 1-based, as a spreadsheet shows it. */
+  rowNumber: number;
+  cells: string[];
+}
+
+export type CsvFailure =
+  { cause: 'noPasswordColumn' | 'tooManyRows' } | { cause: 'invalidQuotes'; rowNumber: number };
+
+type CsvTable =
+  | { status: 'success'; headers: string[]; rows: CsvRow[] }
+  | { status: 'failed'; failure: CsvFailure };
+
+// Papa Parse guesses by consistent field counts, which a title row or short rows defeat.
+function findDelimiter(csvText: string): string | undefined {
+  const prefix = csvText.slice(0, HEADER_SEARCH_LENGTH);
+  return DELIMITERS.find((delimiter) =>
+    parse<string[]>(prefix, { delimiter }).data.some(isHeaderRow),
+  );
+}
+
+/** Returns the header and the non-empty rows below it. Parsing stops at the first failure. */
+export function readCsvTable(csvText: string): CsvTable {
+  const delimiter = findDelimiter(csvText);
+  if (!delimiter) return { status: 'failed', failure: { cause: 'noPasswordColumn' } };
+
+  const rows: CsvRow[] = [];
+  let headers: string[] = [];
+  let rowNumber = 0;
+  let failure: CsvFailure | undefined;
+  parse<string[]>(csvText, {
+    delimiter,
+    step({ data: cells, errors }, parser) {
+      rowNumber += 1;
+      if (headers.length === 0) headers = isHeaderRow(cells) ? cells : [];
+      else if (cells.some((cell) => cell.trim())) rows.push({ rowNumber, cells });
+      // After a stray quote, later rows merge into one cell, so no later value can be trusted.
+      if (errors.length > 0) failure = { cause: 'invalidQuotes', rowNumber };
+      if (rows.length > MAX_IMPORT_ROW_COUNT) failure = { cause: 'tooManyRows' };
+      if (failure) parser.abort();
+    },
+  });
+  return failure ? { status: 'failed', failure } : { status: 'success', headers, rows };
+}
