@@ -1,5 +1,6 @@
 import { registerApp } from '@/registerApp';
 import { createServicesLoader } from '@/services/createServicesLoader';
+import { registerWidgets } from '@/widgets/registerWidgets';
 import { Platform } from 'react-native';
 
 import type { DevEnvironment } from './DevEnvironment';
@@ -18,4 +19,5 @@ const environmentPromise = loadEnvironment();
 const loadServices = createServicesLoader(environmentPromise.then(({ adapters }) => adapters));
 
 registerApp(loadServices);
+if (Platform.OS !== 'web') registerWidgets(loadServices);
 void environmentPromise.then(({ startTools }) => startTools(loadServices));

@@ -11,6 +11,7 @@ import {
   createFakeNotificationScheduler,
   type FakeNotificationScheduler,
 } from './createFakeNotificationScheduler';
+import { createFakeWidgetHost, type FakeWidgetHost } from './createFakeWidgetHost';
 import { createRecordingFakes, type RecordingFakes } from './createRecordingFakes';
 
 /** The fakes that the browser preview and the tests share, under their names in `Adapters`. */
@@ -24,6 +25,7 @@ export interface Fakes extends RecordingFakes {
   keyStore: FakeKeyStore;
   linkSource: FakeLinkSource;
   notificationScheduler: FakeNotificationScheduler;
+  widgetHost: FakeWidgetHost;
 }
 
 export function createFakes(): Fakes {
@@ -38,5 +40,6 @@ export function createFakes(): Fakes {
     keyStore: createFakeKeyStore(),
     linkSource: createFakeLinkSource(),
     notificationScheduler: createFakeNotificationScheduler(),
+    widgetHost: createFakeWidgetHost(),
   };
 }

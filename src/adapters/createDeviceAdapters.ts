@@ -17,6 +17,7 @@ import { quickCryptoProvider } from './quickCryptoProvider';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { systemSettings } from './systemSettings';
 import { textSharing } from './textSharing';
+import { widgetHost } from './widgetHost';
 import { keyStore } from './vault/keyStore';
 import { screenProtection } from './vault/screenProtection';
 import { secureClipboard } from './vault/secureClipboard';
@@ -42,6 +43,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
     secureClipboard,
     systemSettings,
     textSharing,
+    widgetHost,
     DateTimePicker: SystemDateTimePicker,
   };
 }

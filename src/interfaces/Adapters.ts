@@ -19,6 +19,7 @@ import type { ScreenProtection } from './ScreenProtection';
 import type { SecureClipboard } from './SecureClipboard';
 import type { SystemSettings } from './SystemSettings';
 import type { TextSharing } from './TextSharing';
+import type { WidgetHost } from './WidgetHost';
 
 /** Everything that the app needs from the phone or a vendor. The entry point supplies it. */
 export interface Adapters {
@@ -46,5 +47,6 @@ export interface Adapters {
   secureClipboard: SecureClipboard;
   systemSettings: SystemSettings;
   textSharing: TextSharing;
+  widgetHost: WidgetHost;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

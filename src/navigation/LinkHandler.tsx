@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/providers/ServicesContext';
 import { parseDeepLink } from '@/utils/deepLinks';
 
-/** Opens the list or person of each link and notification tap. No link leads into the vault. */
+/** Opens the screen of each link and notification tap. No link leads into the vault. */
 export function LinkHandler(): null {
   const navigation = useNavigation();
   const { linkSource } = useServices().adapters;
@@ -19,6 +19,9 @@ export function LinkHandler(): null {
             shouldFocusInput: link.shouldFocusInput,
           });
         if (link?.target === 'person') navigation.navigate('PersonEdit', { personId: link.id });
+        if (link?.target === 'widget') navigation.navigate('WidgetList', { widgetId: link.id });
+        if (link?.target === 'birthdays')
+          navigation.navigate('Tabs', { screen: 'Birthdays' }, { pop: true });
       }),
     [linkSource, navigation],
   );

@@ -6,6 +6,7 @@ import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { PassphraseScreen } from '@/screens/vault/PassphraseScreen';
 import { VaultEntryEditScreen } from '@/screens/vault/VaultEntryEditScreen';
 import { VaultImportScreen } from '@/screens/vault/VaultImportScreen';
+import { WidgetListScreen } from '@/screens/widgets/WidgetListScreen';
 
 import { renderVaultGate } from './renderVaultGate';
 import type { RootStackParamList } from './routes';
@@ -27,6 +28,7 @@ export function RootStack(): ReactNode {
         component={PersonEditScreen}
         getId={({ params }) => params.personId}
       />
+      <Stack.Screen name="WidgetList" component={WidgetListScreen} />
       <Stack.Group screenLayout={renderVaultGate}>
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
         <Stack.Screen name="VaultImport" component={VaultImportScreen} />

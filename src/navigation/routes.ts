@@ -21,6 +21,7 @@ export type RootStackParamList = {
   /** A new quote starts with the book and author of the quote `bookQuoteId`. */
   QuoteEdit: { quoteId?: string; bookQuoteId?: string };
   Search: undefined;
+  WidgetList: { widgetId: string };
   VaultEntry: { entryId: string };
   VaultEntryEdit: { entryType: VaultEntryType; entryId?: string };
   VaultHealth: undefined;

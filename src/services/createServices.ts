@@ -18,6 +18,7 @@ import {
   type PasswordImportService,
 } from './vault/createPasswordImportService';
 import { createVaultService, type VaultService } from './vault/createVaultService';
+import { createWidgetService, type WidgetService } from './widgets/createWidgetService';
 
 export interface Services {
   adapters: Adapters;
@@ -32,6 +33,7 @@ export interface Services {
   reminders: ReminderService;
   upgrade: UpgradeService;
   vault: VaultService;
+  widgets: WidgetService;
 }
 
 /** The composition root. Rejects when the database cannot be opened or migrated. */
@@ -51,6 +53,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const upgrade = createUpgradeService(context);
   const clipboard = createClipboardService(context);
   const passwordImport = createPasswordImportService(context, vault);
+  const widgets = createWidgetService(context, { birthdays, listItems, lists, preferences });
   const reminders = createReminderService(context, {
     listStores: [lists.store, listItems.store],
     birthdayStore: birthdays.store,
@@ -69,5 +72,6 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     reminders,
     upgrade,
     vault,
+    widgets,
   };
 }

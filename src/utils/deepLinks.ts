@@ -1,13 +1,13 @@
 /** Opens the app without changing its screen. */
 export const APP_URL = 'tuckbox://';
+export const BIRTHDAYS_URL = `${APP_URL}birthdays`;
 
-const DEEP_LINK_PATTERN = /^tuckbox:\/\/(list|person)\/([\w-]+)(\/add)?$/;
+const DEEP_LINK_PATTERN = /^tuckbox:\/\/(list|person|widget)\/([\w-]+)(\/add)?$/;
 
-interface DeepLink {
-  target: 'list' | 'person';
-  id: string;
-  shouldFocusInput: boolean;
-}
+type DeepLink =
+  | { target: 'list'; id: string; shouldFocusInput: boolean }
+  | { target: 'person' | 'widget'; id: string }
+  | { target: 'birthdays' };
 
 export function createListUrl(listId: string): string {
   return `${APP_URL}list/${listId}`;
@@ -22,12 +22,15 @@ export function createPersonUrl(personId: string): string {
   return `${APP_URL}person/${personId}`;
 }
 
+/** Opens the list picker of a list widget. */
+export function createWidgetUrl(widgetId: string): string {
+  return `${APP_URL}widget/${widgetId}`;
+}
+
 export function parseDeepLink(url: string): DeepLink | null {
+  if (url === BIRTHDAYS_URL) return { target: 'birthdays' };
   const [, target, id, addSuffix] = DEEP_LINK_PATTERN.exec(url) ?? [];
   if (!id) return null;
-  return {
-    target: target === 'list' ? 'list' : 'person',
-    id,
-    shouldFocusInput: Boolean(addSuffix),
-  };
+  if (target === 'person' || target === 'widget') return { target, id };
+  return { target: 'list', id, shouldFocusInput: Boolean(addSuffix) };
 }
