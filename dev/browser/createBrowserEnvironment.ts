@@ -9,6 +9,7 @@ import { loadPersistedDatabase, persistStore } from './browserStorage';
 import { chooseBrowserFile } from './chooseBrowserFile';
 import { connectBrowserEvents } from './connectBrowserEvents';
 import { getBrowserLocale } from './getBrowserLocale';
+import { createBrowserScanAdapters } from './scan/createBrowserScanAdapters';
 import './phoneFrame.css';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
@@ -26,6 +27,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   return {
     adapters: {
       ...fakes,
+      ...createBrowserScanAdapters(fakes),
       adSlot,
       openDatabase: sqlite.openDatabase,
       cryptoProvider: browserCryptoProvider,

@@ -13,9 +13,10 @@ import {
 } from './createFakeNotificationScheduler';
 import { createFakeWidgetHost, type FakeWidgetHost } from './createFakeWidgetHost';
 import { createRecordingFakes, type RecordingFakes } from './createRecordingFakes';
+import { createScanFakes, type ScanFakes } from './createScanFakes';
 
 /** The fakes that the browser preview and the tests share, under their names in `Adapters`. */
-export interface Fakes extends RecordingFakes {
+export interface Fakes extends RecordingFakes, ScanFakes {
   appLifecycle: FakeAppLifecycle;
   appVersion: string;
   backButton: FakeBackButton;
@@ -31,6 +32,7 @@ export interface Fakes extends RecordingFakes {
 export function createFakes(): Fakes {
   return {
     ...createRecordingFakes(),
+    ...createScanFakes(),
     appLifecycle: createFakeAppLifecycle(),
     appVersion: packageJson.version,
     backButton: createFakeBackButton(),

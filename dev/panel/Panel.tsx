@@ -4,6 +4,7 @@ import type { PanelProps } from './PanelProps';
 import { AdSection } from './sections/AdSection';
 import { BillingSection } from './sections/BillingSection';
 import { ContactSection } from './sections/ContactSection';
+import { CameraSection } from './sections/CameraSection';
 import { DataSection } from './sections/DataSection';
 import { KeyStoreSection } from './sections/KeyStoreSection';
 import { NotificationSection } from './sections/NotificationSection';
@@ -25,6 +26,7 @@ export function Panel(props: PanelProps): ReactNode {
         <DataSection {...props} />
         <NotificationSection {...props} />
         <KeyStoreSection {...props} />
+        <CameraSection {...props} />
         <AdSection {...props} />
         <BillingSection {...props} />
         <ContactSection {...props} />

@@ -14,6 +14,9 @@ import { linkSource } from './linkSource';
 import { notificationScheduler } from './notificationScheduler';
 import { openDatabase } from './openDatabase';
 import { quickCryptoProvider } from './quickCryptoProvider';
+import { camera } from './scan/camera';
+import { photoPicker } from './scan/photoPicker';
+import { textRecognizer } from './scan/textRecognizer';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { systemSettings } from './systemSettings';
 import { textSharing } from './textSharing';
@@ -31,6 +34,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
     appLifecycle,
     appVersion: getAppVersion(),
     backButton,
+    camera,
     contactSource,
     cryptoProvider: quickCryptoProvider,
     filePicker,
@@ -39,9 +43,11 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
     linkSource,
     locale: getDeviceLocale(),
     notificationScheduler,
+    photoPicker,
     screenProtection,
     secureClipboard,
     systemSettings,
+    textRecognizer,
     textSharing,
     widgetHost,
     DateTimePicker: SystemDateTimePicker,

@@ -1,10 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type {
-  NotificationPermission,
-  NotificationScheduler,
-} from '@/interfaces/NotificationScheduler';
+import type { NotificationScheduler } from '@/interfaces/NotificationScheduler';
+
+import { convertPermission } from './convertPermission';
 
 const CHANNEL_ID = 'reminders';
 // iOS keeps 64 pending requests, and Android allows 500 alarms for each app.
@@ -26,15 +25,6 @@ async function createChannel(): Promise<void> {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-// Android 13+ reports status `denied` before the first request, so status is not used.
-function convertPermission({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'blocked';
 }
 
 export const notificationScheduler: NotificationScheduler = {

@@ -12,6 +12,7 @@ interface ChipProps {
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
   onPress: () => void;
@@ -21,6 +22,7 @@ export function Chip({
   label,
   accessibilityLabel = label,
   icon,
+  trailingIcon,
   role = 'button',
   isSelected = false,
   onPress,
@@ -46,6 +48,7 @@ export function Chip({
         >
           {label}
         </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </Touchable>
   );

@@ -45,7 +45,7 @@ export function CandidateRow({
         <Chip
           label={label}
           accessibilityLabel={`Field for ${text}: ${label}`}
-          icon="chevron-down"
+          trailingIcon="chevron-down"
           onPress={onFieldPress}
         />
       </View>
