@@ -1,35 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { attemptWrite } from '@/components/ui/attemptAction';
+import { PreferenceGroup } from '@/components/settings/PreferenceGroup';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useStoreState } from '@/hooks/useStoreState';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { EntitlementCheckBanner } from '@/components/upgrade/EntitlementCheckBanner';
+import { UpgradeCard } from '@/components/upgrade/UpgradeCard';
 import { useServices } from '@/providers/ServicesContext';
 
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
-
 export function SettingsScreen(): ReactNode {
-  const { preferences } = useServices();
-  const appearance = useStoreState(preferences.store, (state) => state.appearance);
+  const navigation = useNavigation();
+  const { appVersion } = useServices().adapters;
   return (
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
-        <SectionTitle title="Appearance" />
-        <SegmentedControl
-          options={APPEARANCE_OPTIONS}
-          value={appearance}
-          onChange={(value) =>
-            attemptWrite(() => preferences.updatePreferences({ appearance: value }))
-          }
-        />
+        <PreferenceGroup />
+        <UpgradeCard />
+        <EntitlementCheckBanner />
+        <RowGroup>
+          <SettingsRow
+            icon="information-circle"
+            title="About and privacy"
+            value={appVersion}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
       </ScreenScrollView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { BILLING_PROMPT_TIMEOUT_MS, BILLING_QUERY_TIMEOUT_MS, PLAN_IDS } from '@/constants/upgrade';
+import { BILLING_PROMPT_TIMEOUT_MS, BILLING_QUERY_TIMEOUT_MS } from '@/constants/upgrade';
 import type { Billing, Plan, PurchaseResult } from '@/interfaces/Billing';
 import type { PlanId } from '@/schemas/upgrade';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -15,8 +15,8 @@ interface RestoreResult {
  * restore that completes after its timeout still updates the entitlements.
  */
 export interface UpgradeService extends Pick<EntitlementTracker, 'store' | 'checkEntitlements'> {
-  /** Highest rank first. Also rejects when the app store lists no plan. */
-  loadPlans: () => Promise<Plan[]>;
+  /** Keeps the order of `planIds`. Also rejects when the app store sells none of them. */
+  loadPlans: (planIds: readonly PlanId[]) => Promise<Plan[]>;
   purchasePlan: (planId: PlanId) => Promise<PurchaseResult>;
   restorePurchases: () => Promise<RestoreResult>;
 }
@@ -29,10 +29,11 @@ export function createUpgradeService(context: ServiceContext): UpgradeService {
     return context.billing;
   }
 
-  async function loadPlans(): Promise<Plan[]> {
-    const plans = await getBilling().getPlans();
-    if (plans.length === 0) throw new Error('billing.getPlans returned an empty array');
-    return PLAN_IDS.flatMap((planId) => plans.filter(({ id }) => id === planId));
+  async function loadPlans(planIds: readonly PlanId[]): Promise<Plan[]> {
+    const storePlans = await getBilling().getPlans();
+    const plans = planIds.flatMap((planId) => storePlans.find(({ id }) => id === planId) ?? []);
+    if (plans.length === 0) throw new Error(`getPlans returned none of ${planIds.join(', ')}`);
+    return plans;
   }
 
   async function purchasePlan(planId: PlanId): Promise<PurchaseResult> {
@@ -50,7 +51,7 @@ export function createUpgradeService(context: ServiceContext): UpgradeService {
   return {
     store,
     checkEntitlements,
-    loadPlans: () => rejectAfterTimeout(loadPlans(), BILLING_QUERY_TIMEOUT_MS),
+    loadPlans: (planIds) => rejectAfterTimeout(loadPlans(planIds), BILLING_QUERY_TIMEOUT_MS),
     purchasePlan: (planId) => rejectAfterTimeout(purchasePlan(planId), BILLING_PROMPT_TIMEOUT_MS),
     restorePurchases: () => rejectAfterTimeout(restorePurchases(), BILLING_PROMPT_TIMEOUT_MS),
   };

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SPACING } from '@/constants/theme';
+import { PLAN_LABELS } from '@/constants/upgrade';
+import { useStoreState } from '@/hooks/useStoreState';
+import { useServices } from '@/providers/ServicesContext';
+import type { PlanId } from '@/schemas/upgrade';
+
+import { EntitlementCheckBanner } from './EntitlementCheckBanner';
+import { PurchaseForm } from './PurchaseForm';
+import { UpgradeLayout } from './UpgradeLayout';
+
+const SUBSCRIBER_OFFER: PlanId[] = ['lifetime'];
+
+interface CurrentPlanViewProps {
+  planId: PlanId;
+}
+
+export function CurrentPlanView({ planId }: CurrentPlanViewProps): ReactNode {
+  const navigation = useNavigation();
+  const { upgrade, adapters } = useServices();
+  const hasOtherPlan = useStoreState(upgrade.store, (state) => state.entitlements.length > 1);
+  const [isOfferOpen, setIsOfferOpen] = useState(false);
+  const isSubscription = planId !== 'lifetime';
+  const { name, terms } = PLAN_LABELS[planId];
+  return (
+    <UpgradeLayout
+      headline={{ prefix: 'Thank ', highlight: 'you' }}
+      message="You won’t see ads, and your purchase keeps every feature free for everyone."
+    >
+      <RowGroup>
+        <Row
+          title={`${name} plan`}
+          subtitle={isSubscription ? terms : 'Yours for good'}
+          leading={<IconTile icon={isSubscription ? 'repeat' : 'infinite'} />}
+          trailing={<Badge label="Active" icon="checkmark" />}
+        />
+      </RowGroup>
+      <EntitlementCheckBanner />
+      {hasOtherPlan && (
+        <Banner message="You also have a subscription you no longer need. If you haven’t yet, cancel it under Subscriptions in your app store." />
+      )}
+      {isSubscription && (
+        <Banner
+          tint="grey"
+          icon="information-circle"
+          message="Change or cancel your plan under Subscriptions in your app store. Buying Lifetime doesn’t cancel it."
+        />
+      )}
+      {isOfferOpen ? (
+        <PurchaseForm offeredPlanIds={SUBSCRIBER_OFFER} />
+      ) : (
+        <View style={styles.actions}>
+          <Button label="Done" onPress={navigation.goBack} />
+          {isSubscription && adapters.billing && (
+            <Button
+              label="Switch to Lifetime"
+              variant="link"
+              onPress={() => setIsOfferOpen(true)}
+            />
+          )}
+        </View>
+      )}
+    </UpgradeLayout>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { marginTop: 'auto' } });
