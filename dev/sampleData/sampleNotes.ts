@@ -78,6 +78,12 @@ export const SAMPLE_QUOTES: Record<SampleDataSet, SampleQuote[]> = {
       page: '131-132',
       ageInDays: 20,
     },
+    {
+      text: 'I like good strong words that mean something.',
+      ...LITTLE_WOMEN,
+      page: '36',
+      ageInDays: 25,
+    },
   ],
   extreme: [
     {

@@ -1,3 +1,4 @@
+import { getQueryWords } from './getQueryWords';
 import { normalizeSearchText } from './normalizeSearchText';
 
 type SearchFilter<Item> = <Match extends Item>(items: Match[], query: string) => Match[];
@@ -21,7 +22,7 @@ export function createSearchFilter<Item extends object>(
   }
 
   return (items, query) => {
-    const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+    const words = getQueryWords(query);
     if (words.length === 0) return items;
     return items.filter((item) => {
       const searchText = getSearchText(item);

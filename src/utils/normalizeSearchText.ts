@@ -11,15 +11,19 @@ const FOLDED_CHARACTERS: Record<string, string> = {
   '‘': "'",
   '’': "'",
   '‚': "'",
+  ʼ: "'",
   '“': '"',
   '”': '"',
   '„': '"',
+  '‐': '-',
+  '–': '-',
+  '—': '-',
 };
 
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 
-/** Folds case, accents, full-width forms and curly quotes. */
+/** Folds case, accents, full-width forms, curly quotes and dashes. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
