@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 
 import { PersonEditScreen } from '@/screens/birthdays/PersonEditScreen';
 import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { UpcomingRemindersScreen } from '@/screens/settings/UpcomingRemindersScreen';
+import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
 import { PassphraseScreen } from '@/screens/vault/PassphraseScreen';
 import { VaultEntryEditScreen } from '@/screens/vault/VaultEntryEditScreen';
 import { VaultImportScreen } from '@/screens/vault/VaultImportScreen';
@@ -29,6 +32,13 @@ export function RootStack(): ReactNode {
         getId={({ params }) => params.personId}
       />
       <Stack.Screen name="WidgetList" component={WidgetListScreen} />
+      <Stack.Screen name="UpcomingReminders" component={UpcomingRemindersScreen} />
+      <Stack.Screen
+        name="Upgrade"
+        component={UpgradeScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Group screenLayout={renderVaultGate}>
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
         <Stack.Screen name="VaultImport" component={VaultImportScreen} />

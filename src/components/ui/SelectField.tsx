@@ -1,24 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/providers/ThemeProvider';
+import { SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Field, FieldOutline, type FieldProps } from './Field';
+import { formatOption, OptionGrid, type SelectOption } from './OptionGrid';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
-export interface SelectOption<Value> {
-  value: Value;
-  label: string;
-  /** A second name, shown under `label` in the grid. */
-  caption?: string;
-}
-
-function formatOption({ label, caption }: SelectOption<unknown>): string {
-  return caption ? `${label} · ${caption}` : label;
-}
+export type { SelectOption };
 
 interface SelectFieldProps<Value> extends FieldProps {
   options: SelectOption<Value>[];
@@ -36,7 +27,6 @@ export function SelectField<Value extends string | number>({
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const selectedLabel = selectedOption ? formatOption(selectedOption) : String(value ?? 'Choose');
@@ -65,53 +55,18 @@ export function SelectField<Value extends string | number>({
       </FieldOutline>
       {isOpen && (
         <Sheet title={fieldProps.label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" style={styles.grid}>
-            {options.map((option) => (
-              <Touchable
-                key={option.value}
-                role="radio"
-                aria-label={formatOption(option)}
-                aria-checked={option.value === value}
-                onPress={() => selectValue(option.value)}
-                style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
-              >
-                <View style={[styles.option, option.value === value && styles.selectedOption]}>
-                  <AppText
-                    font="medium"
-                    align="center"
-                    color={option.value === value ? 'textOnAccent' : 'text'}
-                  >
-                    {option.label}
-                  </AppText>
-                  {option.caption ? (
-                    <AppText
-                      variant="small"
-                      align="center"
-                      color={option.value === value ? 'textOnAccent' : 'textSecondary'}
-                    >
-                      {option.caption}
-                    </AppText>
-                  ) : null}
-                </View>
-              </Touchable>
-            ))}
-          </View>
+          <OptionGrid
+            options={options}
+            value={value}
+            columnCount={columnCount}
+            onChange={selectValue}
+          />
         </Sheet>
       )}
     </Field>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   trigger: { flex: 1, paddingLeft: 14, paddingRight: SPACING.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
-  cell: { padding: SPACING.xs },
-  option: {
-    justifyContent: 'center',
-    minHeight: 44,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.divider,
-  },
-  selectedOption: { backgroundColor: colors.accent },
-}));
+});
