@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { resetAllExceptDrive } from '@dev/browser/connectBackupFakes';
+import { DRIVE_CONDITIONS } from '@dev/fakes/createFakeDriveStore';
+import { Section, SelectControl } from '@dev/panel/controls';
+import type { PanelProps } from '@dev/panel/PanelProps';
+
+export function DriveSection({ fakes: { driveStore } }: PanelProps): ReactNode {
+  const { store } = driveStore;
+  const state = useStore(store);
+  return (
+    <Section title="Drive">
+      <SelectControl
+        label="Drive condition"
+        options={DRIVE_CONDITIONS}
+        value={state.condition}
+        onChange={(condition) => store.setState({ condition })}
+      />
+      <SelectControl
+        label="Directory picker"
+        options={['drive', 'phoneStorage', 'cancel']}
+        value={state.pickerResponse}
+        onChange={(pickerResponse) => store.setState({ pickerResponse })}
+      />
+      <p>Files: {Object.keys(state.files).length}</p>
+      <button onClick={resetAllExceptDrive}>New phone, same drive</button>
+    </Section>
+  );
+}
