@@ -1,0 +1,47 @@
+import type { BackupFailure, BackupSummary } from '@/schemas/backupState';
+import type { BackupProblem } from '@/utils/backup/parseBackupText';
+
+export const PRIVACY_NOTICE =
+  'Lists, birthdays and notes are not encrypted in a backup. Only the vault is, with your passphrase.';
+
+export const FAILURE_MESSAGES: Record<BackupFailure, { title: string; advice: string }> = {
+  unreachable: {
+    title: 'Backup needs a connection',
+    advice: 'Your drive didn’t answer. Check that you’re online and signed in to it.',
+  },
+  accessLost: {
+    title: 'Reconnect your drive',
+    advice: 'Tuckbox lost access to its folder. Choose it again to carry on.',
+  },
+  full: {
+    title: 'Your drive is full',
+    advice: 'Free up some space in it, or choose another folder.',
+  },
+  mismatch: {
+    title: 'The backup didn’t save properly',
+    advice: 'Your earlier backups are safe. Try again, or choose another folder.',
+  },
+  local: {
+    title: 'Backup didn’t finish',
+    advice: 'Check that this phone has free storage, then try again.',
+  },
+};
+
+export const PROBLEM_MESSAGES: Record<BackupProblem, string> = {
+  tooLarge: 'It’s over 100 MB, which is more than a backup can be.',
+  notBackup: 'It isn’t a Tuckbox backup. Look for a .json file whose name starts with “tuckbox”.',
+  truncated: 'It’s incomplete or damaged. It may not have finished uploading or downloading.',
+  newerVersion: 'It was made by a newer version of Tuckbox. Update the app to restore it.',
+  invalidContent: 'It’s damaged: some of its data is missing or invalid.',
+  brokenReferences: 'It’s damaged: it has items or gift ideas whose list or person is missing.',
+  tooManyIterations: 'Its vault asks for over 10 million encryption rounds, which is too many.',
+};
+
+export function describeFailure(failure: BackupFailure): string {
+  const { title, advice } = FAILURE_MESSAGES[failure];
+  return `${title}. ${advice}`;
+}
+
+export function describeVault({ vaultId }: BackupSummary): string {
+  return vaultId ? 'vault included' : 'no vault';
+}
