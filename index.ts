@@ -1,3 +1,4 @@
+import { driveStore } from '@/adapters/backup/driveStore';
 import { createDeviceAdapters } from '@/adapters/createDeviceAdapters';
 import { registerBackgroundTask } from '@/adapters/registerBackgroundTask';
 import { registerApp } from '@/registerApp';
@@ -9,6 +10,7 @@ const loadServices = createServicesLoader({
   // docs/publishing.md describes how to connect a vendor.
   adSlot: null,
   billing: null,
+  driveStore,
 });
 
 registerApp(loadServices);

@@ -7,6 +7,7 @@ import { browserCryptoProvider } from './browserCryptoProvider';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { loadPersistedDatabase, persistStore } from './browserStorage';
 import { chooseBrowserFile } from './chooseBrowserFile';
+import { connectBackupFakes } from './connectBackupFakes';
 import { connectBrowserEvents } from './connectBrowserEvents';
 import { getBrowserLocale } from './getBrowserLocale';
 import { createBrowserScanAdapters } from './scan/createBrowserScanAdapters';
@@ -23,6 +24,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   persistStore('keyStore', fakes.keyStore.store);
   persistStore('notificationScheduler', fakes.notificationScheduler.store);
   persistStore('sqlite', sqlite.store);
+  await connectBackupFakes(fakes);
   connectBrowserEvents(fakes);
   return {
     adapters: {

@@ -4,6 +4,8 @@ import packageJson from '../../package.json';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeContactSource, type FakeContactSource } from './createFakeContactSource';
+import { createFakeDriveStore, type FakeDriveStore } from './createFakeDriveStore';
+import { createFakeFileSharing, type FakeFileSharing } from './createFakeFileSharing';
 import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
 import { createFakeKeyStore, type FakeKeyStore } from './createFakeKeyStore';
 import { createFakeLinkSource, type FakeLinkSource } from './createFakeLinkSource';
@@ -22,7 +24,9 @@ export interface Fakes extends RecordingFakes, ScanFakes {
   backButton: FakeBackButton;
   billing: FakeBilling;
   contactSource: FakeContactSource;
+  driveStore: FakeDriveStore;
   filePicker: FakeFilePicker;
+  fileSharing: FakeFileSharing;
   keyStore: FakeKeyStore;
   linkSource: FakeLinkSource;
   notificationScheduler: FakeNotificationScheduler;
@@ -38,7 +42,9 @@ export function createFakes(): Fakes {
     backButton: createFakeBackButton(),
     billing: createFakeBilling(),
     contactSource: createFakeContactSource(),
+    driveStore: createFakeDriveStore(),
     filePicker: createFakeFilePicker(),
+    fileSharing: createFakeFileSharing(),
     keyStore: createFakeKeyStore(),
     linkSource: createFakeLinkSource(),
     notificationScheduler: createFakeNotificationScheduler(),

@@ -6,6 +6,7 @@ import { BillingSection } from './sections/BillingSection';
 import { ContactSection } from './sections/ContactSection';
 import { CameraSection } from './sections/CameraSection';
 import { DataSection } from './sections/DataSection';
+import { DriveSection } from './sections/DriveSection';
 import { KeyStoreSection } from './sections/KeyStoreSection';
 import { NotificationSection } from './sections/NotificationSection';
 import { SystemSection } from './sections/SystemSection';
@@ -30,6 +31,7 @@ export function Panel(props: PanelProps): ReactNode {
         <AdSection {...props} />
         <BillingSection {...props} />
         <ContactSection {...props} />
+        <DriveSection {...props} />
         <SystemSection {...props} />
       </div>
     </>

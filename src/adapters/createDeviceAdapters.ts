@@ -4,6 +4,7 @@ import type { Adapters } from '@/interfaces/Adapters';
 
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
+import { fileSharing } from './backup/fileSharing';
 import { contactSource } from './birthdays/contactSource';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import { filePicker } from './filePicker';
@@ -26,7 +27,7 @@ import { screenProtection } from './vault/screenProtection';
 import { secureClipboard } from './vault/secureClipboard';
 
 /** The entry point adds the vendors' adapters. */
-export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
+export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing' | 'driveStore'> {
   return {
     openDatabase,
     deleteTemporaryFiles,
@@ -38,6 +39,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing'> {
     contactSource,
     cryptoProvider: quickCryptoProvider,
     filePicker,
+    fileSharing,
     haptics,
     keyStore,
     linkSource,

@@ -1,7 +1,9 @@
 import { Directory, Paths } from 'expo-file-system';
 
-// The cache subdirectories of expo-camera, expo-image-picker and expo-document-picker.
-const DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'DocumentPicker'];
+export const SHARED_FILE_DIRECTORY_NAME = 'SharedFiles';
+
+// The cache subdirectories of expo-camera, expo-image-picker, expo-document-picker and fileSharing.
+const DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'DocumentPicker', SHARED_FILE_DIRECTORY_NAME];
 
 export async function deleteTemporaryFiles(): Promise<void> {
   for (const name of DIRECTORY_NAMES) {

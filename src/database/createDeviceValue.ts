@@ -4,7 +4,7 @@ import type { ZodType } from 'zod';
 import type { Database } from './Database';
 import { deviceValuesTable } from './tables/settings';
 
-interface DeviceValue<Value> {
+export interface DeviceValue<Value> {
   read: () => Value | null;
   write: (value: Value) => void;
   clear: () => void;

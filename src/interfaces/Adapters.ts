@@ -13,6 +13,8 @@ import type { TextRecognizer } from './TextRecognizer';
 import type { CryptoProvider } from './CryptoProvider';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { DeviceLocale } from './DeviceLocale';
+import type { DriveStore } from './DriveStore';
+import type { FileSharing } from './FileSharing';
 import type { FilePicker } from './FilePicker';
 import type { Haptics } from './Haptics';
 import type { KeyStore } from './KeyStore';
@@ -41,7 +43,9 @@ export interface Adapters {
   camera: Camera;
   contactSource: ContactSource;
   cryptoProvider: CryptoProvider;
+  driveStore: DriveStore;
   filePicker: FilePicker;
+  fileSharing: FileSharing;
   haptics: Haptics;
   keyStore: KeyStore;
   linkSource: LinkSource;

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { PersonEditScreen } from '@/screens/birthdays/PersonEditScreen';
 import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
@@ -39,6 +40,7 @@ export function RootStack(): ReactNode {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Group screenLayout={renderVaultGate}>
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
         <Stack.Screen name="VaultImport" component={VaultImportScreen} />

@@ -1,6 +1,7 @@
 import { prepareDatabase } from '@/database/prepareDatabase';
 import type { Adapters } from '@/interfaces/Adapters';
 
+import { type BackupService, createBackupService } from './backup/createBackupService';
 import { type BirthdayService, createBirthdayService } from './birthdays/createBirthdayService';
 import { createListItemService, type ListItemService } from './lists/createListItemService';
 import { createListService, type ListService } from './lists/createListService';
@@ -22,6 +23,7 @@ import { createWidgetService, type WidgetService } from './widgets/createWidgetS
 
 export interface Services {
   adapters: Adapters;
+  backup: BackupService;
   birthdays: BirthdayService;
   clipboard: ClipboardService;
   listItems: ListItemService;
@@ -54,6 +56,11 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const clipboard = createClipboardService(context);
   const passwordImport = createPasswordImportService(context, vault);
   const widgets = createWidgetService(context, { birthdays, listItems, lists, preferences });
+  const backup = createBackupService(context, {
+    vault,
+    preferences,
+    restorableServices: [preferences, listItems, lists, birthdays, memos, quotes],
+  });
   const reminders = createReminderService(context, {
     listStores: [lists.store, listItems.store],
     birthdayStore: birthdays.store,
@@ -61,6 +68,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
 
   return {
     adapters,
+    backup,
     birthdays,
     clipboard,
     listItems,
