@@ -1,9 +1,9 @@
-import { subDays } from 'date-fns/subDays';
 
 import { insertRows } from '@/database/insertRows';
 import { memosTable, quotesTable } from '@/database/tables/notes';
 import { memoSchema, quoteSchema } from '@/schemas/notes';
 import type { Services } from '@/services/createServices';
+import { subDays } from 'date-fns/subDays';
 
 import type { SampleDataSet } from './SampleDataSet';
 import { SAMPLE_MEMOS, SAMPLE_QUOTES } from './sampleNotes';

@@ -1,19 +1,93 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconIllustration } from '@/components/ui/IconIllustration';
+import { AdBanner } from '@/components/ads/AdBanner';
+import { BookFilter } from '@/components/notes/BookFilter';
+import { MemoList } from '@/components/notes/MemoList';
+import { QuoteList } from '@/components/notes/QuoteList';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useBooks } from '@/hooks/notes/useBooks';
+import { useNoteSearch } from '@/hooks/notes/useNoteSearch';
+import { useVisibleNotes } from '@/hooks/notes/useVisibleNotes';
 
 export function NotesScreen(): ReactNode {
+  const navigation = useNavigation();
+  const [segment, setSegment] = useState<'memos' | 'quotes'>('memos');
+  const [selectedBookKey, setSelectedBookKey] = useState<string | null>(null);
+  const search = useNoteSearch();
+  const query = useDeferredValue(search.query.trim());
+  const hasQuery = query !== '';
+  const books = useBooks();
+  // A query searches every book, so it suspends the book filter.
+  const selectedBook = hasQuery ? undefined : books.find(({ key }) => key === selectedBookKey);
+  const { memos, quotes } = useVisibleNotes(query, selectedBook);
+
+  const addMemo = (): void => navigation.navigate('MemoEdit', {});
+  const addQuote = (): void =>
+    navigation.navigate('QuoteEdit', { bookQuoteId: selectedBook?.quotes[0]?.id });
+
   return (
     <Screen>
-      <ScreenHeader title="Notes" />
-      <EmptyState
-        illustration={<IconIllustration icon="document-text" />}
-        title="No memos yet"
-        message="Memos and book quotes appear here."
-      />
+      <ScreenHeader
+        title="Notes"
+        actions={
+          <>
+            <IconButton
+              icon={search.isOpen ? 'close' : 'search'}
+              label={search.isOpen ? 'Close search' : 'Search notes'}
+              variant="header"
+              onPress={search.toggleSearch}
+            />
+            <IconButton
+              icon="add"
+              label={segment === 'memos' ? 'New memo' : 'New quote'}
+              variant="accent"
+              onPress={segment === 'memos' ? addMemo : addQuote}
+            />
+          </>
+        }
+      >
+        {search.isOpen && (
+          <SearchField
+            label="Search memos and quotes"
+            query={search.query}
+            autoFocus
+            onChangeQuery={search.setQuery}
+          />
+        )}
+        <SegmentedControl
+          isOnHeader
+          options={[
+            { value: 'memos', label: hasQuery ? `Memos (${memos.length})` : 'Memos' },
+            { value: 'quotes', label: hasQuery ? `Quotes (${quotes.length})` : 'Quotes' },
+          ]}
+          value={segment}
+          onChange={setSegment}
+        />
+      </ScreenHeader>
+      {segment === 'memos' && <MemoList memos={memos} query={query} onAddMemo={addMemo} />}
+      {segment === 'quotes' && (
+        <QuoteList
+          quotes={quotes}
+          query={query}
+          hasQuoteOfTheDay={!hasQuery && !selectedBook}
+          header={
+            hasQuery ? null : (
+              <BookFilter
+                books={books}
+                selectedBook={selectedBook}
+                onSelectBook={setSelectedBookKey}
+              />
+            )
+          }
+          onAddQuote={addQuote}
+        />
+      )}
+      <AdBanner />
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { AppTextInput } from '@/components/ui/AppTextInput';
+import { FONT_FAMILIES, FONT_SIZES, SPACING } from '@/constants/theme';
+import type { MemoInput } from '@/schemas/notes';
+import type { MemoEditor } from '@/services/notes/createMemoEditor';
+
+interface MemoFieldsProps {
+  draft: MemoInput;
+  autoFocus: boolean;
+  onChangeText: MemoEditor['setText'];
+}
+
+// The inputs have no maxLength, because it would truncate a paste without a message.
+export function MemoFields({ draft, autoFocus, onChangeText }: MemoFieldsProps): ReactNode {
+  const bodyInputRef = useRef<TextInput>(null);
+  return (
+    <>
+      <AppTextInput
+        aria-label="Title"
+        placeholder="Title"
+        value={draft.title}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={(text) => onChangeText('title', text)}
+        onSubmitEditing={() => bodyInputRef.current?.focus()}
+        style={styles.title}
+      />
+      <AppTextInput
+        ref={bodyInputRef}
+        aria-label="Memo"
+        placeholder="Start writing…"
+        value={draft.body}
+        multiline
+        autoFocus={autoFocus}
+        onChangeText={(text) => onChangeText('body', text)}
+        style={styles.body}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    marginTop: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: FONT_SIZES.title,
+  },
+  body: {
+    flex: 1,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+    lineHeight: 26,
+    textAlignVertical: 'top',
+  },
+});
