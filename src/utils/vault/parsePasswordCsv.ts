@@ -9,7 +9,7 @@ const FIREFOX_ACCOUNT_URL = 'chrome://FirefoxAccounts';
 const RECYCLE_BIN_PATTERN =
   /(^|\/)(Recycle Bin|Papierkorb|Corbeille|Papelera|Cestino|Prullenbak|Lixeira|回收站)(\/|$)/i;
 
-export type SkipReason = 'browserAccount' | 'recycleBin' | 'extraCells';
+export type SkipReason = 'browserAccount' | 'recycleBin' | 'singleCell' | 'extraCells';
 
 export interface SkippedRow {
   rowNumber: number;
@@ -24,9 +24,14 @@ interface PasswordCsv {
   failure: CsvFailure | null;
 }
 
-function getSkipReason({ getValue }: CsvRecord, cellsBeyondHeader: string[]): SkipReason | null {
+function getSkipReason(
+  { getValue }: CsvRecord,
+  cells: string[],
+  columnCount: number,
+): SkipReason | null {
+  if (cells.length === 1) return 'singleCell';
   // An unquoted delimiter shifts the cells, so the password could be cut short.
-  if (cellsBeyondHeader.some((cell) => cell.trim())) return 'extraCells';
+  if (cells.slice(columnCount).some((cell) => cell.trim())) return 'extraCells';
   if (getValue('website').trim() === FIREFOX_ACCOUNT_URL) return 'browserAccount';
   return RECYCLE_BIN_PATTERN.test(getValue('group').trim()) ? 'recycleBin' : null;
 }
@@ -39,7 +44,7 @@ export function parsePasswordCsv(csvText: string): PasswordCsv {
   const result: PasswordCsv = { entries: [], skippedRows: [], failure: null };
   for (const { rowNumber, cells } of table.rows) {
     const record = readRecord(cells);
-    const reason = getSkipReason(record, cells.slice(table.headers.length));
+    const reason = getSkipReason(record, cells, table.headers.length);
     if (reason) result.skippedRows.push({ rowNumber, title: getRecordTitle(record), reason });
     else result.entries.push(convertCsvRecord(record));
   }

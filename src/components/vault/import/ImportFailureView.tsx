@@ -19,6 +19,8 @@ function describeFailure(failure: ImportFailure, { formatNumber }: Formatters): 
       return 'The file has no password column. It needs a header row like “name, url, username, password”.';
     case 'invalidQuotes':
       return `Row ${formatNumber(failure.rowNumber)} has a quotation mark out of place, so passwords could be misread. Export the file again.`;
+    case 'paddedCells':
+      return 'The file has a space after each separator, which could be part of a password. Export it again.';
     case 'noEntries':
       return 'The file has a header row and nothing below it.';
     case 'unreadable':

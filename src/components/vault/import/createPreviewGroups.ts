@@ -22,6 +22,7 @@ const ENTRY_TYPES = {
 const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   browserAccount: 'Firefox’s own sync account',
   recycleBin: 'in the recycle bin',
+  singleCell: 'not divided into columns',
   extraCells: 'more cells than the header has',
 };
 

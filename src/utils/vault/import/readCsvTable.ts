@@ -14,17 +14,27 @@ export interface CsvRow {
 }
 
 export type CsvFailure =
-  { cause: 'noPasswordColumn' | 'tooManyRows' } | { cause: 'invalidQuotes'; rowNumber: number };
+  | { cause: 'noPasswordColumn' | 'tooManyRows' | 'paddedCells' }
+  | { cause: 'invalidQuotes'; rowNumber: number };
 
 type CsvTable =
   | { status: 'success'; headers: string[]; rows: CsvRow[] }
   | { status: 'failed'; failure: CsvFailure };
 
+// Papa Parse accepts one line ending for a file. With mixed endings it would append the other one
+// to the last cell of a row, which is often the password. Quoted cells are left unchanged.
+function unifyRowEndings(csvText: string, delimiter: string): string {
+  const quotedCellOrEnding = new RegExp(`((?<=^|[${delimiter}\\r\\n])(?:"[^"]*")+)|\\r\\n?`, 'g');
+  return csvText.replace(quotedCellOrEnding, (_match, quotedCell?: string) => quotedCell ?? '\n');
+}
+
 // Papa Parse guesses by consistent field counts, which a title row or short rows defeat.
 function findDelimiter(csvText: string): string | undefined {
   const prefix = csvText.slice(0, HEADER_SEARCH_LENGTH);
   return DELIMITERS.find((delimiter) =>
-    parse<string[]>(prefix, { delimiter }).data.some(isHeaderRow),
+    parse<string[]>(unifyRowEndings(prefix, delimiter), { delimiter, newline: '\n' }).data.some(
+      isHeaderRow,
+    ),
   );
 }
 
@@ -37,8 +47,9 @@ export function readCsvTable(csvText: string): CsvTable {
   let headers: string[] = [];
   let rowNumber = 0;
   let failure: CsvFailure | undefined;
-  parse<string[]>(csvText, {
+  parse<string[]>(unifyRowEndings(csvText, delimiter), {
     delimiter,
+    newline: '\n',
     step({ data: cells, errors }, parser) {
       rowNumber += 1;
       if (headers.length === 0) headers = isHeaderRow(cells) ? cells : [];
@@ -49,5 +60,8 @@ export function readCsvTable(csvText: string): CsvTable {
       if (failure) parser.abort();
     },
   });
+  // In a file padded like its header, a password's own leading space cannot be told from padding.
+  if (headers.slice(1).every((header) => header.startsWith(' ')))
+    failure ??= { cause: 'paddedCells' };
   return failure ? { status: 'failed', failure } : { status: 'success', headers, rows };
 }

@@ -1,0 +1,102 @@
+import * as LocalAuthentication from 'expo-local-authentication';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+import * as Keychain from 'react-native-keychain';
+
+import { keyStore } from '@/adapters/vault/keyStore';
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(),
+  canUseBiometricAuthentication: jest.fn(),
+}));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+jest.mock('react-native-keychain', () => ({
+  ACCESS_CONTROL: { BIOMETRY_ANY_OR_DEVICE_PASSCODE: 'BiometryAnyOrDevicePasscode' },
+  ACCESSIBLE: { WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'AccessibleWhenUnlockedThisDeviceOnly' },
+  ERROR_CODE: { AUTH_CANCELED: 'E_AUTH_CANCELED', AUTH_INVALIDATED: 'E_AUTH_INVALIDATED' },
+  STORAGE_TYPE: { AES_GCM: 'KeystoreAESGCM' },
+  getGenericPassword: jest.fn(),
+}));
+
+const { biometric, screenLock } = keyStore.slots;
+
+beforeEach(() => {
+  jest.mocked(Keychain.getGenericPassword).mockReset();
+  jest.mocked(LocalAuthentication.authenticateAsync).mockResolvedValue({ success: true });
+});
+
+test.each([
+  [0, false, 'none'],
+  [1, false, 'screenLock'],
+  [2, false, 'screenLock'],
+  [3, true, 'biometric'],
+])(
+  'enrolled level %i with strong biometrics %s is %s',
+  async (level, canUseBiometrics, expectedSecurity) => {
+    jest.mocked(LocalAuthentication.getEnrolledLevelAsync).mockResolvedValue(level);
+    jest.mocked(SecureStore.canUseBiometricAuthentication).mockReturnValue(canUseBiometrics);
+
+    expect(await keyStore.getDeviceSecurity()).toBe(expectedSecurity);
+  },
+);
+
+test('an invalidated biometric key reads as missing', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
+
+  expect(await biometric.readKey('alias')).toEqual({ status: 'missing' });
+});
+
+test.each([
+  ['Could not Authenticate the user: User canceled the authentication. Cancel', 'cancelled'],
+  ['User canceled the operation.', 'cancelled'],
+  ['Could not Authenticate the user: Lockout. Too many attempts', 'failed'],
+])('the secure-store error "%s" is %s', async (message, status) => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error(message));
+
+  expect(await biometric.readKey('alias')).toEqual({ status });
+});
+
+test.each([
+  ['E_AUTH_CANCELED', 'cancelled'],
+  ['E_AUTH_INVALIDATED', 'missing'],
+  ['E_INTERNAL_ERROR', 'failed'],
+])('the keychain error %s is %s', async (code, status) => {
+  jest
+    .mocked(Keychain.getGenericPassword)
+    .mockRejectedValue(Object.assign(new Error(code), { code }));
+
+  expect(await screenLock.readKey('alias')).toEqual({ status });
+});
+
+test('a cancelled screen-lock prompt does not read the keychain', async () => {
+  jest
+    .mocked(LocalAuthentication.authenticateAsync)
+    .mockResolvedValue({ success: false, error: 'user_cancel' });
+
+  await screenLock.readKey('alias');
+
+  expect(Keychain.getGenericPassword).not.toHaveBeenCalled();
+});
+
+test.each([
+  [29, 'weak', undefined],
+  [30, 'strong', 'BiometryAnyOrDevicePasscode'],
+])(
+  'API %i requests only authenticators that it supports',
+  async (apiLevel, biometricsSecurityLevel, accessControl) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+
+    await screenLock.readKey('alias');
+
+    expect(LocalAuthentication.authenticateAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ biometricsSecurityLevel }),
+    );
+    expect(Keychain.getGenericPassword).toHaveBeenCalledWith(
+      expect.objectContaining({ accessControl, storage: 'KeystoreAESGCM' }),
+    );
+  },
+);

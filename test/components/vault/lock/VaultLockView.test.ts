@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+
+import { vaultEntriesTable } from '@/database/tables/vault';
+import { SAMPLE_PASSPHRASE } from '@dev/sampleData/samplePassphrase';
+import { renderApp } from '@test/support/renderApp';
+import { enterText, openTab, pressButton, runInApp } from '@test/support/userActions';
+import { createUnlockedVault } from '@test/support/vaultFixtures';
+
+async function renderLockedApp(passphrase?: string) {
+  const services = await createUnlockedVault(['Mail'], passphrase);
+  services.vault.lock('navigation');
+  await renderApp(services);
+  return { ...services, ...services.device.fakes };
+}
+
+async function resumeAfter(appLifecycle, durationMs) {
+  await runInApp(() => appLifecycle.emitEvent('background'));
+  jest.setSystemTime(Date.now() + durationMs);
+  await runInApp(() => appLifecycle.emitEvent('resume'));
+}
+
+test('a phone without a screen lock gets the message and the settings link', async () => {
+  const { keyStore, latestCalls } = await renderLockedApp();
+  keyStore.removeScreenLock();
+  await openTab('Vault');
+
+  await pressButton('Open settings');
+
+  expect(screen.getByText('Set a screen lock to use the vault')).toBeOnTheScreen();
+  expect(latestCalls.getState().openedSettings).toBe('security');
+});
+
+test('a cancelled prompt is not repeated on resume', async () => {
+  const { keyStore, appLifecycle } = await renderLockedApp();
+  keyStore.store.setState({ promptResponse: 'cancel' });
+  await openTab('Vault');
+
+  await resumeAfter(appLifecycle, 120_000);
+
+  expect(keyStore.promptStore.getState().promptHistory).toHaveLength(1);
+});
+
+test('the timeout prompts again on resume', async () => {
+  const { keyStore, appLifecycle } = await renderLockedApp();
+  await openTab('Vault');
+
+  await resumeAfter(appLifecycle, 60_000);
+
+  expect(keyStore.promptStore.getState().promptHistory).toHaveLength(2);
+});
+
+test('the vault is covered in the background', async () => {
+  const { appLifecycle } = await renderLockedApp();
+  await openTab('Vault');
+
+  await runInApp(() => appLifecycle.emitEvent('background'));
+
+  expect(screen.getByLabelText('Vault hidden')).toBeOnTheScreen();
+});
+
+test('the lock button unmounts the entries', async () => {
+  await renderLockedApp();
+  await openTab('Vault');
+
+  await pressButton('Lock vault');
+
+  expect(screen.queryByText('Mail', { includeHiddenElements: true })).toBeNull();
+});
+
+test('opening another tab locks the vault', async () => {
+  const { vault } = await renderLockedApp();
+  await openTab('Vault');
+
+  await openTab('Lists');
+
+  expect(vault.store.getState().isUnlocked).toBe(false);
+});
+
+test.each([
+  ['Vault', true],
+  ['Lists', false],
+])('on the %s tab isScreenProtected is %s', async (tabName, expectedIsProtected) => {
+  const { latestCalls } = await renderLockedApp();
+  await openTab('Vault');
+
+  await openTab(tabName);
+
+  expect(latestCalls.getState().isScreenProtected).toBe(expectedIsProtected);
+});
+
+test('Retry opens the vault after a transient failure', async () => {
+  const { keyStore } = await renderLockedApp();
+  keyStore.store.setState({ isFailing: true });
+  await openTab('Vault');
+  keyStore.store.setState({ isFailing: false });
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Mail')).toBeOnTheScreen();
+});
+
+test('the recovery passphrase opens the vault after the screen lock was replaced', async () => {
+  const { keyStore } = await renderLockedApp(SAMPLE_PASSPHRASE);
+  keyStore.removeScreenLock();
+  keyStore.enrollFingerprint();
+  await openTab('Vault');
+
+  await pressButton('Use recovery passphrase');
+  await enterText('Recovery passphrase', SAMPLE_PASSPHRASE);
+  await pressButton('Recover vault');
+
+  expect(screen.getByText('Mail')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Cancel', 1],
+  ['Erase and start again', 0],
+])('"%s" in the new-vault dialog leaves %i entries', async (buttonName, expectedCount) => {
+  const { keyStore, vault } = await renderLockedApp();
+  keyStore.removeScreenLock();
+  keyStore.enrollFingerprint();
+  await openTab('Vault');
+  await pressButton('Start a new vault');
+
+  await pressButton(buttonName);
+
+  expect(vault.countEntries()).toBe(expectedCount);
+});
+
+test('a row that cannot be repaired is reported', async () => {
+  const { device } = await renderLockedApp();
+  device.database
+    .update(vaultEntriesTable)
+    .set({ cipher: new Uint8Array(64) })
+    .run();
+
+  await openTab('Vault');
+
+  expect(screen.getByText(/^1 damaged entry couldn’t be opened/)).toBeOnTheScreen();
+});
