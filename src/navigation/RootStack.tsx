@@ -7,6 +7,9 @@ import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { UpcomingRemindersScreen } from '@/screens/settings/UpcomingRemindersScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
+import { MemoEditScreen } from '@/screens/notes/MemoEditScreen';
+import { QuoteEditScreen } from '@/screens/notes/QuoteEditScreen';
+import { SearchScreen } from '@/screens/search/SearchScreen';
 import { PassphraseScreen } from '@/screens/vault/PassphraseScreen';
 import { VaultEntryEditScreen } from '@/screens/vault/VaultEntryEditScreen';
 import { VaultImportScreen } from '@/screens/vault/VaultImportScreen';
@@ -41,6 +44,17 @@ export function RootStack(): ReactNode {
       />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen
+        name="MemoEdit"
+        component={MemoEditScreen}
+        getId={({ params }) => params.memoId}
+      />
+      <Stack.Screen
+        name="QuoteEdit"
+        component={QuoteEditScreen}
+        getId={({ params }) => params.quoteId}
+      />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Group screenLayout={renderVaultGate}>
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
         <Stack.Screen name="VaultImport" component={VaultImportScreen} />

@@ -7,6 +7,7 @@ import { createListItemService, type ListItemService } from './lists/createListI
 import { createListService, type ListService } from './lists/createListService';
 import { createMemoService, type MemoService } from './notes/createMemoService';
 import { createQuoteService, type QuoteService } from './notes/createQuoteService';
+import { createSearchService, type SearchService } from './search/createSearchService';
 import { createReminderService, type ReminderService } from './reminders/createReminderService';
 import {
   createPreferenceService,
@@ -33,6 +34,7 @@ export interface Services {
   preferences: PreferenceService;
   quotes: QuoteService;
   reminders: ReminderService;
+  search: SearchService;
   upgrade: UpgradeService;
   vault: VaultService;
   widgets: WidgetService;
@@ -51,6 +53,11 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const birthdays = createBirthdayService(context);
   const memos = createMemoService(context);
   const quotes = createQuoteService(context);
+  const search = createSearchService(context, {
+    tableStores: [lists.store, listItems.store, birthdays.store],
+    memos,
+    quotes,
+  });
   const vault = createVaultService(context);
   const upgrade = createUpgradeService(context);
   const clipboard = createClipboardService(context);
@@ -78,6 +85,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     preferences,
     quotes,
     reminders,
+    search,
     upgrade,
     vault,
     widgets,

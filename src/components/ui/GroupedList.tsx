@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { type FlatList, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useScrollReset } from '@/hooks/useScrollReset';
 
 import { CardSegment } from './CardSegment';
 import { ScreenList } from './ScreenList';
@@ -34,10 +35,7 @@ export function GroupedList<Item>({
   emptyState,
   scrollResetKey,
 }: GroupedListProps<Item>): ReactNode {
-  const listRef = useRef<FlatList>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  const listRef = useScrollReset(scrollResetKey);
   const rows = useMemo(
     () =>
       groups.flatMap(({ title, items }) =>
