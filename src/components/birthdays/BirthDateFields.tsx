@@ -1,79 +1,100 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FormTextField } from '@/components/ui/FormTextField';
+import { FieldError } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SelectField, type SelectOption } from '@/components/ui/SelectField';
+import { SelectField } from '@/components/ui/SelectField';
+import { TextField } from '@/components/ui/TextField';
 import { ToggleField } from '@/components/ui/ToggleField';
 import { SPACING } from '@/constants/theme';
-import type { PersonForm } from '@/hooks/birthdays/usePersonForm';
+import { useBirthDateField } from '@/hooks/birthdays/useBirthDateField';
+import { createBirthDateValues, type PersonForm } from '@/hooks/birthdays/usePersonForm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getDayOptions, getMonthOptions } from '@/utils/birthdays/birthDateOptions';
+
+import { LunarConversion } from './LunarConversion';
+import { NextDatesCard } from './NextDatesCard';
 
 const CALENDAR_OPTIONS = [
   { value: 'solar', label: 'Solar', icon: 'sunny-outline' },
   { value: 'lunar', label: 'Lunar', icon: 'moon' },
 ] as const;
 
-function createNumberOptions(length: number): SelectOption<number>[] {
-  return Array.from({ length }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
-}
+// Fits "September". The fields wrap when the screen is too narrow for three.
+const MIN_FIELD_WIDTH = 104;
 
 interface BirthDateFieldsProps {
   form: PersonForm;
 }
 
 export function BirthDateFields({ form }: BirthDateFieldsProps): ReactNode {
-  const { control } = form;
-  const { field: calendar } = useController({ control, name: 'calendar' });
-  const { field: month } = useController({ control, name: 'month' });
-  const { field: day, fieldState: dayState } = useController({ control, name: 'day' });
-  const { field: leapMonth } = useController({ control, name: 'leapMonth' });
-  const isLunar = calendar.value === 'lunar';
+  const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const { values, birthday, errorMessage, getFieldError, updateValues, setIsYearFocused } =
+    useBirthDateField(form);
+  const fieldProps = {
+    isErrorTextHidden: true,
+    containerStyle: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale },
+  };
   return (
     <>
       <SegmentedControl
         options={CALENDAR_OPTIONS}
-        value={calendar.value}
-        onChange={calendar.onChange}
+        value={values.calendar}
+        onChange={(calendar) => updateValues({ calendar })}
       />
-      <View style={styles.row}>
-        <SelectField
-          label="Month"
-          options={createNumberOptions(12)}
-          columnCount={3}
-          value={month.value}
-          onChange={month.onChange}
-          containerStyle={styles.field}
-        />
-        <SelectField
-          label="Day"
-          options={createNumberOptions(isLunar ? 30 : 31)}
-          columnCount={5}
-          value={day.value}
-          error={dayState.error?.message}
-          onChange={day.onChange}
-          containerStyle={styles.field}
-        />
-        <FormTextField
-          form={form}
-          name="year"
-          label="Year (optional)"
-          keyboardType="number-pad"
-          containerStyle={styles.field}
-        />
+      <View style={styles.dateGroup}>
+        <View style={styles.row}>
+          <SelectField
+            {...fieldProps}
+            label="Month"
+            options={getMonthOptions(values.calendar, formatters)}
+            columnCount={values.calendar === 'lunar' ? 3 : 2}
+            value={values.month}
+            error={getFieldError('month')}
+            onChange={(month) => updateValues({ month })}
+          />
+          <SelectField
+            {...fieldProps}
+            label="Day"
+            options={getDayOptions(values.calendar)}
+            columnCount={5}
+            value={values.day}
+            error={getFieldError('day')}
+            onChange={(day) => updateValues({ day })}
+          />
+          <TextField
+            {...fieldProps}
+            label="Year (optional)"
+            keyboardType="number-pad"
+            returnKeyType="done"
+            value={values.year}
+            error={getFieldError('year')}
+            onChangeText={(year) => updateValues({ year })}
+            onFocus={() => setIsYearFocused(true)}
+            onBlur={() => setIsYearFocused(false)}
+          />
+        </View>
+        {errorMessage && <FieldError message={errorMessage} />}
       </View>
-      {isLunar && (
+      {values.calendar === 'lunar' && (
         <ToggleField
           label="Born in a leap month"
-          isOn={leapMonth.value}
-          onChange={leapMonth.onChange}
+          isOn={values.leapMonth}
+          onChange={(leapMonth) => updateValues({ leapMonth })}
         />
       )}
+      {birthday && <NextDatesCard birthday={birthday} />}
+      <LunarConversion
+        values={values}
+        birthday={birthday}
+        onConvert={(lunarBirthday) => updateValues(createBirthDateValues(lunarBirthday))}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
+  dateGroup: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -1,38 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { useFormatters } from '@/hooks/useFormatters';
+import {
+  formatBirthday,
+  formatDaysLeft,
+  formatUpcomingBirthday,
+} from '@/utils/birthdays/birthdayText';
 import type { UpcomingBirthday } from '@/utils/birthdays/getUpcomingBirthdays';
-import { formatCount } from '@/utils/formatCount';
+
+import { DaysLeftLabel } from './DaysLeftLabel';
+import { LunarBadge } from './LunarBadge';
 
 interface BirthdayRowProps {
   birthday: UpcomingBirthday;
 }
 
-export function BirthdayRow({ birthday }: BirthdayRowProps): ReactNode {
+export const BirthdayRow = memo(function BirthdayRow({ birthday }: BirthdayRowProps): ReactNode {
   const navigation = useNavigation();
-  const { person, occurrenceDate, ageAtOccurrence, daysLeft } = birthday;
-  const dateText = useFormatters().formatDate(occurrenceDate, 'weekdayMonthDay');
+  const formatters = useFormatters();
+  const { person, daysLeft } = birthday;
+  const subtitle = formatUpcomingBirthday(birthday, formatters);
+  const lunarSuffix = person.calendar === 'lunar' ? `, ${formatBirthday(person, formatters)}` : '';
   return (
     <Row
+      aria-label={`${person.name}, ${formatDaysLeft(daysLeft)}, ${subtitle}${lunarSuffix}`}
       title={person.name}
-      subtitle={ageAtOccurrence ? `${dateText} · turns ${ageAtOccurrence}` : dateText}
-      titleBadge={
-        person.calendar === 'lunar' && (
-          <Badge icon="moon" tint="violet" label={`${person.month}/${person.day}`} />
-        )
-      }
+      subtitle={subtitle}
+      titleBadge={<LunarBadge birthday={person} />}
       leading={<Avatar name={person.name} />}
-      trailing={
-        <AppText variant="rowTitle">
-          {daysLeft === 0 ? 'Today' : formatCount(daysLeft, 'day')}
-        </AppText>
-      }
+      trailing={<DaysLeftLabel daysLeft={daysLeft} />}
       onPress={() => navigation.navigate('PersonEdit', { personId: person.id })}
     />
   );
-}
+});

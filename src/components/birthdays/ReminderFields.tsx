@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ExactAlarmLink } from '@/components/reminders/ExactAlarmLink';
+import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ClockTimePicker } from '@/components/ui/ClockTimePicker';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -10,6 +12,7 @@ import {
   REMINDER_OFFSETS,
   type ReminderOffset,
 } from '@/constants/birthdays';
+import { SPACING } from '@/constants/theme';
 import type { PersonForm } from '@/hooks/birthdays/usePersonForm';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -22,12 +25,14 @@ export function ReminderFields({ form: { control } }: ReminderFieldsProps): Reac
   const { field: remindTime } = useController({ control, name: 'remindTime' });
   const [isPickingTime, setIsPickingTime] = useState(false);
   const timeText = useFormatters().formatTime(remindTime.value);
+  const isSelected = (offset: ReminderOffset): boolean => offsets.value.includes(offset);
 
-  function toggleOffset(offset: ReminderOffset): void {
+  function toggleOffset(toggledOffset: ReminderOffset): void {
+    // A fixed order leaves the form unchanged after an offset is toggled twice.
     offsets.onChange(
-      offsets.value.includes(offset)
-        ? offsets.value.filter((value) => value !== offset)
-        : [...offsets.value, offset],
+      REMINDER_OFFSETS.filter((offset) =>
+        offset === toggledOffset ? !isSelected(offset) : isSelected(offset),
+      ),
     );
   }
 
@@ -51,11 +56,18 @@ export function ReminderFields({ form: { control } }: ReminderFieldsProps): Reac
             key={offset}
             role="checkbox"
             label={REMINDER_OFFSET_DETAILS[offset].label}
-            isSelected={offsets.value.includes(offset)}
+            isSelected={isSelected(offset)}
             onPress={() => toggleOffset(offset)}
           />
         ))}
       </ChipGroup>
+      {offsets.value.length > 0 ? (
+        <ExactAlarmLink />
+      ) : (
+        <AppText variant="caption" color="textSecondary" style={styles.note}>
+          You won’t be reminded of this birthday.
+        </AppText>
+      )}
       {isPickingTime && (
         <ClockTimePicker
           clockTime={remindTime.value}
@@ -66,3 +78,5 @@ export function ReminderFields({ form: { control } }: ReminderFieldsProps): Reac
     </View>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingVertical: SPACING.lg } });

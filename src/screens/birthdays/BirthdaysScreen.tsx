@@ -1,51 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { AdBanner } from '@/components/ads/AdBanner';
 import { BirthdayRow } from '@/components/birthdays/BirthdayRow';
+import { BirthdaysHeader } from '@/components/birthdays/BirthdaysHeader';
+import { BirthdaysIllustration } from '@/components/birthdays/BirthdaysIllustration';
 import { ReminderStatusBanner } from '@/components/reminders/ReminderStatusBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import { IconButton } from '@/components/ui/IconButton';
-import { IconIllustration } from '@/components/ui/IconIllustration';
+import { NoSearchResults } from '@/components/ui/NoSearchResults';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useCurrentDate } from '@/hooks/useCurrentDate';
-import { useStoreState } from '@/hooks/useStoreState';
-import { useServices } from '@/providers/ServicesContext';
-import { getUpcomingBirthdays } from '@/utils/birthdays/getUpcomingBirthdays';
+import { useBirthdayList } from '@/hooks/birthdays/useBirthdayList';
 
 export function BirthdaysScreen(): ReactNode {
   const navigation = useNavigation();
-  const { birthdays } = useServices();
-  const currentDate = useCurrentDate();
-  const people = useStoreState(birthdays.store, (state) => state);
-  const groups = useMemo(
-    () => [{ title: 'Upcoming', items: getUpcomingBirthdays(people, currentDate) }],
-    [people, currentDate],
+  const [query, setQuery] = useState<string | null>(null);
+  const { nextBirthday, monthGroups } = useBirthdayList(query);
+  const firstUseState = (
+    <EmptyState
+      illustration={<BirthdaysIllustration />}
+      title="No birthdays yet"
+      message="Add a solar or lunar birthday and get reminded in time."
+      action={{
+        label: 'Add a birthday',
+        icon: 'add',
+        onPress: () => navigation.navigate('PersonEdit', {}),
+      }}
+      secondaryAction={{
+        label: 'Find them in your contacts',
+        onPress: () => navigation.navigate('ContactsImport'),
+      }}
+    />
   );
-  const addBirthday = (): void => navigation.navigate('PersonEdit', {});
   return (
     <Screen>
-      <ScreenHeader
-        title="Birthdays"
-        actions={
-          <IconButton icon="add" label="New birthday" variant="accent" onPress={addBirthday} />
-        }
-      />
+      <BirthdaysHeader nextBirthday={nextBirthday} query={query} onChangeQuery={setQuery} />
       <GroupedList
-        groups={groups}
+        groups={monthGroups}
         getKey={({ person }) => person.id}
         renderItem={(birthday) => <BirthdayRow birthday={birthday} />}
-        header={<ReminderStatusBanner />}
-        emptyState={
-          <EmptyState
-            illustration={<IconIllustration icon="gift" />}
-            title="No birthdays yet"
-            message="Add a solar or lunar birthday and get reminded in time."
-            action={{ label: 'Add a birthday', icon: 'add', onPress: addBirthday }}
-          />
-        }
+        header={nextBirthday && <ReminderStatusBanner />}
+        emptyState={nextBirthday && query ? <NoSearchResults query={query} /> : firstUseState}
       />
+      <AdBanner />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { convertLunarToSolar } from './lunarCalendar';
 
 export interface Occurrence {
   occurrenceDate: CalendarDate;
+  /** Counted in the years of the birthday's own calendar. Null without a birth year. */
   ageAtOccurrence: number | null;
 }
 
@@ -19,6 +20,11 @@ function getDateInYear(birthday: Birthday, year: number): CalendarDate | null {
   return createCalendarDate(year, birthday.month, day);
 }
 
+/** Returns the solar date of birth, or null without a birth year. */
+export function getSolarBirthDate(birthday: Birthday): CalendarDate | null {
+  return birthday.year === null ? null : getDateInYear(birthday, birthday.year);
+}
+
 /** Returns the first birthday on or after `currentDate`, or null beyond the lunar table. */
 export function getNextOccurrence(
   birthday: Birthday,
@@ -26,8 +32,9 @@ export function getNextOccurrence(
 ): Occurrence | null {
   const currentYear = getCalendarYear(currentDate);
   // The last months of a lunar year fall in January and February of the next solar year.
-  const firstYear = birthday.calendar === 'lunar' ? currentYear - 1 : currentYear;
-  for (let year = firstYear; year <= currentYear + 1; year += 1) {
+  const earliestYear = birthday.calendar === 'lunar' ? currentYear - 1 : currentYear;
+  const firstYear = Math.max(earliestYear, birthday.year ?? earliestYear);
+  for (let year = firstYear; year <= firstYear + 2; year += 1) {
     const occurrenceDate = getDateInYear(birthday, year);
     if (occurrenceDate !== null && occurrenceDate >= currentDate) {
       return {

@@ -5,21 +5,21 @@ import { addCalendarDays, createLocalDate, getCalendarDate } from '@/utils/calen
 import type { Formatters } from '@/utils/createFormatters';
 import { createPersonUrl } from '@/utils/deepLinks';
 
+import { formatOccurrence } from './birthdayText';
 import { getNextOccurrence, type Occurrence } from './getNextOccurrence';
 
 function createRequest(
   person: Person,
   offset: ReminderOffset,
-  { occurrenceDate, ageAtOccurrence }: Occurrence,
+  occurrence: Occurrence,
   formatters: Formatters,
 ): NotificationRequest {
   const { dayCount, relativeText } = REMINDER_OFFSET_DETAILS[offset];
-  const dateText = formatters.formatDate(occurrenceDate, 'weekdayMonthDay');
-  const triggerDate = addCalendarDays(occurrenceDate, -dayCount);
+  const triggerDate = addCalendarDays(occurrence.occurrenceDate, -dayCount);
   return {
-    identifier: `birthday:${person.id}:${offset}:${occurrenceDate}`,
+    identifier: `birthday:${person.id}:${offset}:${triggerDate}T${person.remindTime}`,
     title: `${person.name}’s birthday is ${relativeText}`,
-    body: ageAtOccurrence ? `${dateText} · turns ${ageAtOccurrence}` : dateText,
+    body: formatOccurrence(occurrence, formatters),
     triggerAtMs: createLocalDate(triggerDate, person.remindTime).getTime(),
     url: createPersonUrl(person.id),
   };

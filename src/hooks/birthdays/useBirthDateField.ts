@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { birthDateFormSchema, type BirthDateFormValues, type Birthday } from '@/schemas/birthdays';
+
+import type { PersonForm } from './usePersonForm';
+
+const YEAR_DIGIT_COUNT = 4;
+
+interface BirthDateField {
+  values: BirthDateFormValues;
+  /** Undefined until `values` are a possible date. */
+  birthday: Birthday | undefined;
+  errorMessage: string | undefined;
+  /** Returns `errorMessage` when it concerns `fieldName`. */
+  getFieldError: (fieldName: keyof BirthDateFormValues) => string | undefined;
+  updateValues: (changes: Partial<BirthDateFormValues>) => void;
+  setIsYearFocused: (isFocused: boolean) => void;
+}
+
+/** Validates the date on each change. Unfinished input is an error only after a save attempt. */
+export function useBirthDateField({ control }: PersonForm): BirthDateField {
+  const { field, formState } = useController({ control, name: 'birthDate' });
+  const [isYearFocused, setIsYearFocused] = useState(false);
+  const values = field.value;
+  const result = birthDateFormSchema.safeParse(values);
+  const isTypingYear = isYearFocused && values.year !== '' && values.year.length < YEAR_DIGIT_COUNT;
+  const isUnfinished = values.month === null || values.day === null || isTypingYear;
+  const issue = formState.isSubmitted || !isUnfinished ? result.error?.issues[0] : undefined;
+  return {
+    values,
+    birthday: result.data,
+    errorMessage: issue?.message,
+    getFieldError: (fieldName) => (issue?.path[0] === fieldName ? issue.message : undefined),
+    updateValues: (changes) => field.onChange({ ...values, ...changes }),
+    setIsYearFocused,
+  };
+}
