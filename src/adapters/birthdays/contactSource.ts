@@ -7,8 +7,9 @@ import type {
   ContactSource,
 } from '@/interfaces/ContactSource';
 
-// `1990-08-15`, `1990-8-15`, `19900815` or `--08-15`, with an optional time after it.
-const RAW_DATE_PATTERN = /^(?:(\d{4})(?:-|(?=\d{4}))|--)(\d{2}|\d(?=-))-?(\d{1,2})(?:[T ]|$)/;
+// `1990-08-15` or `--08-15`, and `19900815` or `--0815`. A time may follow.
+const DASHED_DATE_PATTERN = /^(?:(\d{4})|-)-(\d{1,2})-(\d{1,2})(?!\d)/;
+const COMPACT_DATE_PATTERN = /^(?:(\d{4})|--)(\d{2})(\d{2})(?!\d)/;
 // Android interpolates the missing first and last name into this text.
 const ANDROID_EMPTY_NAME = 'null null';
 
@@ -28,7 +29,8 @@ function convertPermission({
 }
 
 function parseRawDate(text: string): ContactDate {
-  const [, year, month, day] = RAW_DATE_PATTERN.exec(text) ?? [];
+  const [, year, month, day] =
+    DASHED_DATE_PATTERN.exec(text) ?? COMPACT_DATE_PATTERN.exec(text) ?? [];
   return { year: year ? Number(year) : null, month: Number(month), day: Number(day) };
 }
 
@@ -41,7 +43,7 @@ function getSolarBirthday({ birthday, rawDates }: NativeContact): ContactDate | 
 }
 
 function getLunarBirthday({ nonGregorianBirthday: date }: NativeContact): Contact['lunarBirthday'] {
-  // The year is left out: iOS gives its position in the 60-year cycle, without the cycle.
+  // The year is left out: the library passes it on without its era.
   return date?.format === 'chinese' ? { month: date.month + 1, day: Number(date.day) } : null;
 }
 
