@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { BackupScreen } from '@/screens/backup/BackupScreen';
+import { ContactsImportScreen } from '@/screens/birthdays/ContactsImportScreen';
 import { PersonEditScreen } from '@/screens/birthdays/PersonEditScreen';
 import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
@@ -55,6 +56,7 @@ export function RootStack(): ReactNode {
         getId={({ params }) => params.quoteId}
       />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="ContactsImport" component={ContactsImportScreen} />
       <Stack.Group screenLayout={renderVaultGate}>
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
         <Stack.Screen name="VaultImport" component={VaultImportScreen} />

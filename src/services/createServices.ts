@@ -3,6 +3,10 @@ import type { Adapters } from '@/interfaces/Adapters';
 
 import { type BackupService, createBackupService } from './backup/createBackupService';
 import { type BirthdayService, createBirthdayService } from './birthdays/createBirthdayService';
+import {
+  type ContactImportService,
+  createContactImportService,
+} from './birthdays/createContactImportService';
 import { createListItemService, type ListItemService } from './lists/createListItemService';
 import { createListService, type ListService } from './lists/createListService';
 import { createMemoService, type MemoService } from './notes/createMemoService';
@@ -27,6 +31,7 @@ export interface Services {
   backup: BackupService;
   birthdays: BirthdayService;
   clipboard: ClipboardService;
+  contactImport: ContactImportService;
   listItems: ListItemService;
   lists: ListService;
   memos: MemoService;
@@ -51,6 +56,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
   const listItems = createListItemService(context);
   const lists = createListService(context, listItems);
   const birthdays = createBirthdayService(context);
+  const contactImport = createContactImportService(context, birthdays, preferences);
   const memos = createMemoService(context);
   const quotes = createQuoteService(context);
   const search = createSearchService(context, {
@@ -78,6 +84,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     backup,
     birthdays,
     clipboard,
+    contactImport,
     listItems,
     lists,
     memos,
