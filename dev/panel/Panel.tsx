@@ -10,6 +10,7 @@ import { DriveSection } from './sections/DriveSection';
 import { KeyStoreSection } from './sections/KeyStoreSection';
 import { NotificationSection } from './sections/NotificationSection';
 import { SystemSection } from './sections/SystemSection';
+import { WidgetSection } from './sections/WidgetSection';
 
 export function Panel(props: PanelProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -32,6 +33,7 @@ export function Panel(props: PanelProps): ReactNode {
         <BillingSection {...props} />
         <ContactSection {...props} />
         <DriveSection {...props} />
+        <WidgetSection {...props} />
         <SystemSection {...props} />
       </div>
     </>
