@@ -1,10 +1,10 @@
-import { findAccountNumbers, findBankCodes } from './scan/findAccountDetails';
+import { findAccountNumbers, findBankCodes, findUnlabelledAccount } from './scan/findAccountDetails';
 import { findCardNumbers } from './scan/findCardNumbers';
 import { findExpiry } from './scan/findExpiry';
 import { findHolder } from './scan/findHolder';
 import { findIbans } from './scan/findIbans';
 import type { ScanCandidate, ScanField } from './scan/ScanCandidate';
-import { isStatementText, normalizeScanText } from './scan/scanText';
+import { getDocumentKind, normalizeScanText } from './scan/scanText';
 
 function createCandidates(field: ScanField, values: (string | undefined)[]): ScanCandidate[] {
   return [...new Set(values)].flatMap((value) => (value ? [{ field, value }] : []));
@@ -17,18 +17,20 @@ function createCandidates(field: ScanField, values: (string | undefined)[]): Sca
 export function extractScanCandidates(recognizedText: string): ScanCandidate[] {
   // IBANs go first, because their digit groups can pass the Luhn check.
   const { ibans, remainingText: text } = findIbans(normalizeScanText(recognizedText));
-  const isStatement = isStatementText(text);
   const bankCodes = findBankCodes(text);
   const accountNumbers = findAccountNumbers(text, bankCodes);
   const cardNumbers = findCardNumbers(text, accountNumbers);
-  const expiry = findExpiry(text, isStatement);
-  const isCard = !isStatement && (cardNumbers.length > 0 || expiry !== undefined);
+  const documentKind = getDocumentKind(text, cardNumbers.length > 0);
+  const expiry = findExpiry(text, documentKind);
+  // Some cards have the number on one side, and the expiry and the holder on the other.
+  const isCard = documentKind === 'card' || (documentKind === 'unknown' && expiry !== undefined);
+  const { sortCode, accountNumber } = isCard ? findUnlabelledAccount(text) : {};
   return [
     ...createCandidates('cardNumber', cardNumbers),
     ...createCandidates('expiry', [expiry]),
     ...createCandidates('iban', ibans),
-    ...createCandidates('accountNumber', accountNumbers),
-    ...createCandidates('sortOrRouting', bankCodes),
+    ...createCandidates('accountNumber', [...accountNumbers, accountNumber]),
+    ...createCandidates('sortOrRouting', [...bankCodes, sortCode]),
     ...createCandidates('holder', [findHolder(text, isCard)]),
   ];
 }

@@ -8,7 +8,7 @@ const ACCOUNT_LABEL_PATTERN =
   /\b(?:(?:account|acct?|a\/c)\b\.? ?(?:number\b|num\b|no\b|#|:|(?=\d))|konto-?(?:nummer|nr\b)|rekeningnummer|n(?:um[eé]ro|úmero|[o°]\.?) (?:de compte|de cuenta|d[ae] conta|di conto))/gi;
 // One block of digits, or short groups, that does not continue as a date, an amount or a mask.
 const ACCOUNT_NUMBER_PATTERN =
-  /^(?:\d[\d-]{4,22}\d|\d{2,5}(?: \d{1,7}){1,5}(?! \d+(?: |$)))(?![\w*•-]|[./,]\d| [Xx*•]{2})/;
+  /^(?:\d[\d-]{4,22}\d|\d{2,5}(?: \d{1,10}){1,5}(?! \d+(?: |$)))(?![\w*•-]|[./,]\d| [Xx*•]{2})/;
 const PHONE_OR_DATE_PATTERN =
   /^(?:0\d{2,4} \d{3} \d{3,4}|(?:1-)?8(\d)\1-\d{3}-\d{4}|\d\d-\d\d-(?:20)?\d\d|20\d\d-\d\d-\d\d)$/;
 const MIN_ACCOUNT_DIGIT_COUNT = 6;
@@ -46,6 +46,12 @@ const BANK_CODE_FIELDS = [
 /** Returns the labelled sort codes and routing numbers. */
 export function findBankCodes(text: string): string[] {
   return BANK_CODE_FIELDS.flatMap((field) => findLabelledValues(text, field));
+}
+
+/** British debit cards print the sort code and the account number as a pair, without labels. */
+export function findUnlabelledAccount(text: string): { sortCode?: string; accountNumber?: string } {
+  const [, sortCode, accountNumber] = /\b(\d\d-\d\d-\d\d)\s(\d{8})\b/.exec(text) ?? [];
+  return { sortCode, accountNumber };
 }
 
 /** Returns the labelled account numbers, without spaces. */

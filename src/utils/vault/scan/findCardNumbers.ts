@@ -19,6 +19,7 @@ const LAYOUT_PATTERNS = [
   String.raw`\d{6} \d{13}`,
 ].map((source) => new RegExp(`^${source}${END_SOURCE}`, 'u'));
 
+const GROUP_LENGTH = 4;
 const CONTEXT_LENGTH = 60;
 const CARD_LABEL_PATTERN =
   /(?:card|karte|carte|tarjeta|carta)n? ?(?:number|nummer|n[or°])?[.:#\s]{0,3}$/i;
@@ -30,6 +31,12 @@ const UNISSUED_PREFIX_PATTERN = /^(?:0|20)/;
 interface CardMatch {
   cardNumber: string;
   printedLength: number;
+}
+
+/** A group on its own line, below another one, continues a vertically printed number. */
+function isStackedGroup(text: string, index: number): boolean {
+  const textBefore = text.slice(Math.max(index - CONTEXT_LENGTH, 0), index);
+  return text[index + GROUP_LENGTH] === '\n' && /(?:^|\n)\d{4}\n$/.test(textBefore);
 }
 
 function matchCardNumber(excerpt: string): CardMatch | null {
@@ -59,9 +66,9 @@ function isPlausibleCard(text: string, index: number, match: CardMatch): boolean
   if (CARD_LABEL_PATTERN.test(textBefore)) return true;
   if (OTHER_LABEL_PATTERN.test(textBefore)) return false;
   const isTransactionRow = AMOUNT_PATTERN.test(`${textBefore}\t${textAfter}`);
-  if (getCardBrand(cardNumber) === null) return textBefore === '' && !isTransactionRow;
   const isGrouped = printedLength > cardNumber.length;
-  return isGrouped || !isTransactionRow;
+  if (isTransactionRow) return isGrouped && getCardBrand(cardNumber) !== null;
+  return isGrouped || textBefore === '' || getCardBrand(cardNumber) !== null;
 }
 
 /** Returns the digits of each card number in `text` that is not one of `accountNumbers`. */
@@ -70,7 +77,7 @@ export function findCardNumbers(text: string, accountNumbers: string[]): string[
   const cardNumbers: string[] = [];
   let endIndex = 0;
   for (const { index } of text.matchAll(START_PATTERN)) {
-    if (index < endIndex) continue;
+    if (index < endIndex || isStackedGroup(text, index)) continue;
     const match = matchCardNumber(text.slice(index, index + CONTEXT_LENGTH));
     if (!match) continue;
     endIndex = index + match.printedLength;

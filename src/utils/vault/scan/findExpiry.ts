@@ -1,25 +1,34 @@
-import { repairDigits } from './scanText';
+import { type DocumentKind, repairDigits } from './scanText';
 
 // MM/YY or MM/YYYY that is not part of a full date or of a longer number.
 const DATE_PATTERN =
   /(?<!\d|\d[-.]|\d ?\/ ?)(0[1-9]|1[0-2]) ?([-/]) ?(?:20)?(\d\d)(?!\d|[-.,]\d| ?\/ ?\d)/g;
-const LABEL_CONTEXT_LENGTH = 40;
-// On a card with two dates, the start date stands between the labels and the expiry.
-const EXPIRY_LABEL_PATTERN =
-  /(?:(?<!\p{L} ?)|card |from )(?:exp|valid(?: thru| until| to|ade)|good thru|thru|gültig bis|caduc|venc|scad)\D{0,16}(?:\d\d\/\d\d\s)?$/iu;
-const START_LABEL_PATTERN = /\b(?:from|since|start|issued)[:\s]{0,2}$/i;
 const DATE_RANGE_PATTERN = /(?<![\d/])(\d\d\/\d\d)-(?=\d\d\/\d\d(?![\d/]))/g;
+const CONTEXT_LENGTH = 40;
+// A label does not follow another word, as in "offer expires". On a card with two dates, the start
+// date stands between the label and the expiry.
+const EXPIRY_LABEL_PATTERN =
+  /(?:(?<!\p{L} ?)|card |from )(?:exp(?:ir|\b)|valid(?: thru| until| to|ade)|good thru|thru|gültig bis|caduc|vence\b|scad)\D{0,16}(?:\d\d\/\d\d\s)?$/iu;
+const START_LABEL_PATTERN = /\b(?:from|since|start|issued|desde)[:\s]{0,2}$/i;
 
-/** Returns the latest date as MM/YY. A statement prints days as MM/DD, so there it needs a label. */
-export function findExpiry(text: string, isStatement: boolean): string | undefined {
-  // Both replacements keep every index, so the labels are read from the original text.
+/** Statements print days as MM/DD, so a date without a label depends on `documentKind`. */
+function isExpiryDate(text: string, match: RegExpExecArray, documentKind: DocumentKind): boolean {
+  const { index, 0: dateText, 2: separator } = match;
+  const textBefore = text.slice(Math.max(index - CONTEXT_LENGTH, 0), index);
+  const textAfter = text.slice(index + dateText.length, index + CONTEXT_LENGTH);
+  if (START_LABEL_PATTERN.test(textBefore)) return false;
+  if (EXPIRY_LABEL_PATTERN.test(textBefore)) return true;
+  if (separator !== '/' || documentKind === 'statement') return false;
+  const hasAdjacentWord = /\p{L}:? $/u.test(textBefore) || /^[ \t]\p{L}/u.test(textAfter);
+  return documentKind === 'card' || !hasAdjacentWord;
+}
+
+/** Returns the latest date that can be an expiry, as MM/YY. */
+export function findExpiry(text: string, documentKind: DocumentKind): string | undefined {
+  // Both replacements keep every index, so the labels can be read from the original text.
   const repairedText = repairDigits(text).replace(DATE_RANGE_PATTERN, '$1 ');
   const dates = [...repairedText.matchAll(DATE_PATTERN)]
-    .filter(({ index, 2: separator }) => {
-      const textBefore = text.slice(Math.max(index - LABEL_CONTEXT_LENGTH, 0), index);
-      if (EXPIRY_LABEL_PATTERN.test(textBefore)) return true;
-      return !isStatement && separator === '/' && !START_LABEL_PATTERN.test(textBefore);
-    })
-    .map(([, month, , year]) => ({ expiry: `${month}/${year}`, order: Number(`${year}${month}`) }));
-  return dates.sort((first, second) => second.order - first.order)[0]?.expiry;
+    .filter((match) => isExpiryDate(text, match, documentKind))
+    .map(([, month, , year]) => ({ expiry: `${month}/${year}`, sortKey: Number(`${year}${month}`) }));
+  return dates.sort((first, second) => second.sortKey - first.sortKey)[0]?.expiry;
 }

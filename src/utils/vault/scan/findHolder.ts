@@ -9,7 +9,10 @@ const NAME_PATTERN =
   /^\p{Lu}[\p{L}'’.-]{0,24}(?: (?:\p{Lu}[\p{L}'’.-]{0,24}|&|d[aeiou][lnrs]?|la|v[ao]n|bin)){1,6}$/u;
 const TITLE_PATTERN = /^(?:mr|mrs|ms|miss|mx|dr|herrn?|frau|mme|mlle|monsieur|madame)\.? /i;
 const STREET_PATTERN =
-  /^\d{1,5} [\w .]{2,30} (?:st|street|rd|road|ave|avenue|ln|lane|dr|drive|blvd|way|court)\b/i;
+  /^\d{1,5},? (?:[\w .]{2,30} )?(?:rue|st|street|rd|road|ave|avenue|ln|lane|dr|drive|blvd|way|court)\b|^\S{0,30}(?:straße|strasse|str\.|weg|straat|laan) \d/i;
+// What can share a line with the name on a card: a column gap, digits (also misread ones), a label.
+const NAME_DELIMITER_PATTERN =
+  /\t|[OI]{0,18}\d[OI]{0,18}|\b(?:[OI]{4,6}|valid|good thru|exp|expires|visa|mastercard)\b/i;
 const CARD_DIGITS_PATTERN = /\d{4}/;
 
 function isName(text: string): boolean {
@@ -25,7 +28,7 @@ function findNameOnCard(lines: string[]): string | undefined {
     0,
   );
   return [...lines.slice(numberLineIndex), ...lines.slice(0, numberLineIndex).reverse()]
-    .flatMap((line) => line.split(/[\t\d]|\b(?:valid|good thru|exp|expires|visa|mastercard)\b/i))
+    .flatMap((line) => line.split(NAME_DELIMITER_PATTERN))
     .map((part) => part.trim())
     .find(isName);
 }

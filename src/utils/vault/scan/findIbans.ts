@@ -20,6 +20,11 @@ function repairLetters(text: string): string {
   return text.replace(/0/g, 'O').replace(/[1l]/g, 'I');
 }
 
+/** The "l" of "nl" is an L, and that of "lT" is a misread I. */
+function readCountryCode(text: string): string {
+  return (/^[a-z]{2}$/.test(text) ? text : repairLetters(text)).toUpperCase();
+}
+
 /** Returns the characters as read, then with the account part and the bank code repaired. */
 function getReadings(countryCode: string, characters: string): string[] {
   const prefix = countryCode + repairDigits(characters.slice(2, 4));
@@ -53,7 +58,7 @@ export function findIbans(text: string): { ibans: string[]; remainingText: strin
   for (const { index, 1: countryText = '' } of text.matchAll(START_PATTERN)) {
     if (index < endIndex) continue;
     const excerpt = text.slice(index, index + MAX_PRINTED_LENGTH);
-    const match = matchIban(excerpt, repairLetters(countryText).toUpperCase());
+    const match = matchIban(excerpt, readCountryCode(countryText));
     if (!match) continue;
     if (match.iban) ibans.push(match.iban);
     remainingParts.push(text.slice(endIndex, index));

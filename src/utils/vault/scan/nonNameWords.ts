@@ -10,7 +10,8 @@ const ISSUER_WORDS =
   'international financial capital trust direct fargo money limited ltd plc inc llc gmbh ag';
 const LABEL_WORDS =
   'valid thru from until end expires expire expiry exp date month year member since gultig bis ' +
-  'valida hasta cvv cvc security code sort account number holder cardholder name iban bic swift ' +
+  'valida validade hasta desde membro miembro caduca vence scadenza ' +
+  'cvv cvc security code sort account number holder cardholder name iban bic swift ' +
   'statement summary balance address branch customer service services authorised authorized ' +
   'electronic use only not call lost stolen of the and for your box';
 

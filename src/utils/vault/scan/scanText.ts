@@ -1,6 +1,8 @@
+export type DocumentKind = 'card' | 'statement' | 'unknown';
+
 export const AMOUNT_PATTERN = /(?<![\d.,])\d{1,9}(?:[.,]\d{3}){0,3}[.,]\d\d(?![.,]?\d)/;
 const STATEMENT_WORD_PATTERN =
-  /statement|balance|transactions|saldo|solde|auszug|relevé|extracto|estratto|afschrift/i;
+  /statement|auszug|relevé|extracto|estratto|afschrift/i;
 const MIN_COLUMN_GAP_LENGTH = 3;
 
 function normalizeGap(whiteSpace: string): string {
@@ -26,6 +28,7 @@ export function repairDigits(text: string): string {
   return text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
 }
 
-export function isStatementText(text: string): boolean {
-  return AMOUNT_PATTERN.test(text) || STATEMENT_WORD_PATTERN.test(text);
+export function getDocumentKind(text: string, hasCardNumber: boolean): DocumentKind {
+  if (AMOUNT_PATTERN.test(text) || STATEMENT_WORD_PATTERN.test(text)) return 'statement';
+  return hasCardNumber ? 'card' : 'unknown';
 }
