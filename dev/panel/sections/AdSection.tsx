@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { areVendorFakesEnabled, toggleVendorFakes } from '@dev/browser/vendorFakes';
 import type { FakeAdSlot } from '@dev/fakes/createFakeAdSlot';
 import { Section, SelectControl } from '@dev/panel/controls';
 
@@ -19,6 +20,11 @@ export function AdSection({ adSlot }: AdSectionProps): ReactNode {
         onChange={(loadResponse) => adSlot.store.setState({ loadResponse })}
       />
       <button onClick={adSlot.emitFailure}>Fail the visible ad</button>
+      <button onClick={toggleVendorFakes}>
+        {areVendorFakesEnabled()
+          ? 'Restart without ads and billing'
+          : 'Restart with ads and billing'}
+      </button>
     </Section>
   );
 }

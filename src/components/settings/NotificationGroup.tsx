@@ -30,11 +30,7 @@ export function NotificationGroup(): ReactNode {
       });
       return;
     }
-    showToast({
-      outcome: 'error',
-      message: 'Allow notifications first.',
-      action: { label: 'Settings', onPress: openSettings },
-    });
+    showToast({ outcome: 'error', message: 'Turn on notifications first.' });
   }
 
   return (

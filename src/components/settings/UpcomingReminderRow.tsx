@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { IconTile } from '@/components/ui/IconTile';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLinkOpener } from '@/hooks/useLinkOpener';
 import type { NotificationRequest } from '@/interfaces/NotificationScheduler';
 import { getClockTime } from '@/utils/calendarDate';
 import { parseDeepLink } from '@/utils/deepLinks';
+
+// At a larger scale the time leaves too little width for the title on a 320 dp screen.
+const MAX_TIME_SCALE = 1.3;
 
 interface UpcomingReminderRowProps {
   request: NotificationRequest;
@@ -23,13 +27,26 @@ export function UpcomingReminderRow({ request }: UpcomingReminderRowProps): Reac
       accessibilityHint={request.body}
       title={request.title}
       subtitle={request.body}
-      leading={isBirthday ? <IconTile icon="gift" tint="violet" /> : <IconTile icon="checkbox" />}
-      trailing={
-        <AppText variant="caption" font="semibold" isTabular>
-          {timeText}
-        </AppText>
+      leading={
+        <View style={styles.time}>
+          <Icon
+            name={isBirthday ? 'gift' : 'checkbox'}
+            size={20}
+            color={isBirthday ? 'infoText' : 'accentText'}
+          />
+          <AppText
+            variant="caption"
+            font="semibold"
+            isTabular
+            maxFontSizeMultiplier={MAX_TIME_SCALE}
+          >
+            {timeText}
+          </AppText>
+        </View>
       }
       onPress={() => openLink(request.url)}
     />
   );
 }
+
+const styles = StyleSheet.create({ time: { alignItems: 'center', gap: 2, minWidth: 62 } });

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SPACING } from '@/constants/theme';
 import { PLAN_LABELS } from '@/constants/upgrade';
 import { useStoreState } from '@/hooks/useStoreState';
@@ -34,14 +35,20 @@ export function CurrentPlanView({ planId }: CurrentPlanViewProps): ReactNode {
   return (
     <UpgradeLayout
       headline={{ prefix: 'Thank ', highlight: 'you' }}
-      message="You won’t see ads, and your purchase keeps every feature free for everyone."
+      message="The ads are gone, and your purchase supports the app."
     >
       <RowGroup>
         <Row
           title={`${name} plan`}
           subtitle={isSubscription ? terms : 'Yours for good'}
-          leading={<IconTile icon={isSubscription ? 'repeat' : 'infinite'} />}
-          trailing={<Badge label="Active" icon="checkmark" />}
+          leading={<IconTile icon={isSubscription ? 'repeat' : 'infinite'} shape="circle" />}
+          titleBadge={<Badge label="Active" icon="checkmark" />}
+        />
+        <SettingsRow icon="eye-off" title="No ads" subtitle="Anywhere in Tuckbox" />
+        <SettingsRow
+          icon="phone-portrait"
+          title="On a new phone too"
+          subtitle="With the same store account"
         />
       </RowGroup>
       <EntitlementCheckBanner />
@@ -52,7 +59,11 @@ export function CurrentPlanView({ planId }: CurrentPlanViewProps): ReactNode {
         <Banner
           tint="grey"
           icon="information-circle"
-          message="Change or cancel your plan under Subscriptions in your app store. Buying Lifetime doesn’t cancel it."
+          message={
+            isOfferOpen
+              ? 'After buying Lifetime, cancel your subscription in your app store.'
+              : 'Change or cancel your plan under Subscriptions in your app store.'
+          }
         />
       )}
       {isOfferOpen ? (

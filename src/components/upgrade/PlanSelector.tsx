@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconIllustration } from '@/components/ui/IconIllustration';
+import { IconTile } from '@/components/ui/IconTile';
 import { SPACING } from '@/constants/theme';
 import type { PlanSelection } from '@/hooks/upgrade/usePlanSelection';
 
@@ -27,8 +27,8 @@ export function PlanSelector({ selection, isLocked }: PlanSelectorProps): ReactN
   if (selection.status === 'failed') {
     return (
       <EmptyState
-        illustration={<IconIllustration icon="cloud-offline" tint="amber" />}
-        title="Couldn’t load the plans"
+        illustration={<IconTile icon="cloud-offline" tint="amber" />}
+        title="The plans didn’t load"
         message="Check your connection, then try again."
         action={{ label: 'Retry', icon: 'refresh', onPress: selection.reloadPlans }}
       />

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconIllustration } from '@/components/ui/IconIllustration';
+import { IconTile } from '@/components/ui/IconTile';
 import { CurrentPlanView } from '@/components/upgrade/CurrentPlanView';
 import { PurchaseForm } from '@/components/upgrade/PurchaseForm';
 import { UpgradeLayout } from '@/components/upgrade/UpgradeLayout';
 import { PLAN_IDS } from '@/constants/upgrade';
 import { useCurrentPlanId } from '@/hooks/upgrade/useCurrentPlanId';
+import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/ServicesContext';
 
-export function UpgradeScreen(): ReactNode {
+export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactNode {
   const { adSlot, billing } = useServices().adapters;
   const planId = useCurrentPlanId();
   // The key closes a subscriber's Lifetime offer when that purchase changes the plan.
@@ -27,9 +28,10 @@ export function UpgradeScreen(): ReactNode {
         <PurchaseForm offeredPlanIds={PLAN_IDS} />
       ) : (
         <EmptyState
-          illustration={<IconIllustration icon="storefront" />}
+          illustration={<IconTile icon="storefront" />}
           title="Purchases aren’t available"
           message="There’s nothing to buy or restore in this version of Tuckbox."
+          action={{ label: 'Done', onPress: navigation.goBack }}
         />
       )}
     </UpgradeLayout>
