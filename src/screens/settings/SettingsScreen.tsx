@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BackupSettingsGroup } from '@/components/backup/BackupSettingsGroup';
+import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
 import { PreferenceGroup } from '@/components/settings/PreferenceGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -16,8 +18,11 @@ export function SettingsScreen(): ReactNode {
   const { appVersion } = useServices().adapters;
   return (
     <Screen>
-      <ScreenHeader title="Settings" />
+      <ScreenHeader title="Settings">
+        <BackupStatusCard />
+      </ScreenHeader>
       <ScreenScrollView>
+        <BackupSettingsGroup />
         <PreferenceGroup />
         <UpgradeCard />
         <EntitlementCheckBanner />
