@@ -11,6 +11,7 @@ import { connectBackupFakes } from './connectBackupFakes';
 import { connectBrowserEvents } from './connectBrowserEvents';
 import { getBrowserLocale } from './getBrowserLocale';
 import { createBrowserScanAdapters } from './scan/createBrowserScanAdapters';
+import { areVendorFakesEnabled } from './vendorFakes';
 import './phoneFrame.css';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
@@ -30,7 +31,8 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
     adapters: {
       ...fakes,
       ...createBrowserScanAdapters(fakes),
-      adSlot,
+      adSlot: areVendorFakesEnabled() ? adSlot : null,
+      billing: areVendorFakesEnabled() ? fakes.billing : null,
       openDatabase: sqlite.openDatabase,
       cryptoProvider: browserCryptoProvider,
       locale: getBrowserLocale(),
