@@ -37,6 +37,7 @@ export function BirthdaysScreen(): ReactNode {
       <BirthdaysHeader nextBirthday={nextBirthday} query={query} onChangeQuery={setQuery} />
       <GroupedList
         groups={monthGroups}
+        scrollResetKey={query ?? undefined}
         getKey={({ person }) => person.id}
         renderItem={(birthday) => <BirthdayRow birthday={birthday} />}
         header={nextBirthday && <ReminderStatusBanner />}

@@ -38,6 +38,7 @@ export function CandidatePicker({ plan, query, banner }: CandidatePickerProps): 
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <GroupedList
         groups={groups}
+        scrollResetKey={query}
         getKey={({ contactId }) => contactId}
         renderItem={(candidate) => (
           <CandidateRow

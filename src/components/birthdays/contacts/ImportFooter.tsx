@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { attemptUndoableWrite } from '@/components/ui/attemptAction';
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/theme';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { useServices } from '@/providers/ServicesContext';
 import type { ImportCandidate } from '@/utils/birthdays/planContactImport';
 import { formatCount } from '@/utils/formatCount';
+import { waitForRender } from '@/utils/waitForRender';
 
 interface ImportFooterProps {
   selectedCandidates: ImportCandidate[];
@@ -17,30 +17,28 @@ interface ImportFooterProps {
 
 export function ImportFooter({ selectedCandidates }: ImportFooterProps): ReactNode {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { contactImport, reminders } = useServices();
   const writeOnce = useSingleWrite();
+  const { isRunning, runTask } = useExclusiveTask();
   const isEmpty = selectedCandidates.length === 0;
   const countText = formatCount(selectedCandidates.length, 'birthday');
 
-  function importSelection(): void {
+  async function importSelection(): Promise<void> {
+    await waitForRender();
     const write = (): (() => void) => contactImport.importBirthdays(selectedCandidates);
     if (!writeOnce(() => attemptUndoableWrite(`Imported ${countText}`, write))) return;
     void reminders.requestPermission();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+    <ScreenFooter>
       <Button
         label={isEmpty ? 'Select who to import' : `Import ${countText}`}
         isDisabled={isEmpty}
-        onPress={importSelection}
+        isBusy={isRunning}
+        onPress={() => void runTask(importSelection)}
       />
-    </View>
+    </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-});
