@@ -38,7 +38,7 @@ export function MemoList({ memos, query, onAddMemo }: MemoListProps): ReactNode 
       <EmptyState
         illustration={<MemosIllustration />}
         title="No memos yet"
-        message="Jot down anything you want to keep. It saves itself as you type."
+        message="Jot down anything, and it saves itself as you type."
         action={{ label: 'Write a memo', icon: 'add', onPress: onAddMemo }}
       />
     );

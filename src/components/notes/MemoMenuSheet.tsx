@@ -28,7 +28,7 @@ export function MemoMenuSheet({ memo, onClose }: MemoMenuSheetProps): ReactNode 
         },
         {
           label: 'Share',
-          icon: 'share-outline',
+          icon: 'share',
           onPress: () => shareMemo(adapters.textSharing, memo),
         },
         {

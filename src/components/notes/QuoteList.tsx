@@ -49,7 +49,7 @@ export function QuoteList({
       <EmptyState
         illustration={<QuotesIllustration />}
         title="No quotes yet"
-        message="Keep the lines you love with their book and page. Type them in, or scan the page."
+        message="Type or scan the lines you love, with their book and page."
         action={{ label: 'Add a quote', icon: 'add', onPress: onAddQuote }}
       />
     );

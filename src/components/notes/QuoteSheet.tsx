@@ -25,6 +25,7 @@ interface QuoteSheetProps {
 export function QuoteSheet({ quote, onClose }: QuoteSheetProps): ReactNode {
   const navigation = useNavigation();
   const { adapters, quotes } = useServices();
+  const details = joinDetails([quote.author, formatPage(quote.page)]);
 
   function editQuote(): void {
     onClose();
@@ -37,8 +38,7 @@ export function QuoteSheet({ quote, onClose }: QuoteSheetProps): ReactNode {
 
   return (
     <Sheet
-      title={quote.book || 'Quote'}
-      subtitle={joinDetails([quote.author, formatPage(quote.page)])}
+      title="Quote"
       onClose={onClose}
       headerAction={
         <>
@@ -63,12 +63,20 @@ export function QuoteSheet({ quote, onClose }: QuoteSheetProps): ReactNode {
         <AppText selectable variant="title" font="regular" style={styles.text}>
           {quote.text}
         </AppText>
+        <View>
+          {quote.book !== '' && <AppText font="semibold">{quote.book}</AppText>}
+          {details !== '' && (
+            <AppText variant="caption" color="textSecondary">
+              {details}
+            </AppText>
+          )}
+        </View>
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.md, paddingVertical: SPACING.sm },
   text: { fontSize: 20, lineHeight: 29 },
 });

@@ -20,7 +20,6 @@ export function ScanPageButton({ form }: ScanPageButtonProps): ReactNode {
       shouldDirty: true,
       shouldValidate: true,
     });
-    setIsScanning(false);
   }
 
   return (

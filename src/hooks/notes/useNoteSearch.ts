@@ -7,7 +7,8 @@ interface NoteSearch {
   isOpen: boolean;
   query: string;
   setQuery: (query: string) => void;
-  toggleSearch: () => void;
+  openSearch: () => void;
+  closeSearch: () => void;
 }
 
 /** The state of the Notes tab's search field, which Android's back action closes. */
@@ -23,5 +24,11 @@ export function useNoteSearch(): NoteSearch {
     ),
   );
 
-  return { isOpen, query: query ?? '', setQuery, toggleSearch: () => setQuery(isOpen ? null : '') };
+  return {
+    isOpen,
+    query: query ?? '',
+    setQuery,
+    openSearch: () => setQuery(''),
+    closeSearch: () => setQuery(null),
+  };
 }

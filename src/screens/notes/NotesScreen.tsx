@@ -26,9 +26,12 @@ export function NotesScreen(): ReactNode {
   const selectedBook = hasQuery ? undefined : books.find(({ key }) => key === selectedBookKey);
   const { memos, quotes } = useVisibleNotes(query, selectedBook);
 
-  const addMemo = (): void => navigation.navigate('MemoEdit', {});
-  const addQuote = (): void =>
-    navigation.navigate('QuoteEdit', { bookQuoteId: selectedBook?.quotes[0]?.id });
+  // The query could hide the new note, so adding one closes the search.
+  function addNote(): void {
+    search.closeSearch();
+    if (segment === 'memos') navigation.navigate('MemoEdit', {});
+    else navigation.navigate('QuoteEdit', { bookQuoteId: selectedBook?.quotes[0]?.id });
+  }
 
   return (
     <Screen>
@@ -40,13 +43,13 @@ export function NotesScreen(): ReactNode {
               icon={search.isOpen ? 'close' : 'search'}
               label={search.isOpen ? 'Close search' : 'Search notes'}
               variant="header"
-              onPress={search.toggleSearch}
+              onPress={search.isOpen ? search.closeSearch : search.openSearch}
             />
             <IconButton
               icon="add"
               label={segment === 'memos' ? 'New memo' : 'New quote'}
               variant="accent"
-              onPress={segment === 'memos' ? addMemo : addQuote}
+              onPress={addNote}
             />
           </>
         }
@@ -69,7 +72,7 @@ export function NotesScreen(): ReactNode {
           onChange={setSegment}
         />
       </ScreenHeader>
-      {segment === 'memos' && <MemoList memos={memos} query={query} onAddMemo={addMemo} />}
+      {segment === 'memos' && <MemoList memos={memos} query={query} onAddMemo={addNote} />}
       {segment === 'quotes' && (
         <QuoteList
           quotes={quotes}
@@ -84,7 +87,7 @@ export function NotesScreen(): ReactNode {
               />
             )
           }
-          onAddQuote={addQuote}
+          onAddQuote={addNote}
         />
       )}
       <AdBanner />
