@@ -4,14 +4,29 @@ body textarea {
   outline: none;
 }
 
+/* A phone's multiline input starts as one line and grows with its text. */
+body textarea {
+  field-sizing: content;
+}
+
 body * {
   scrollbar-width: none;
 }
 
 /* Without this, a touch on a drag handle scrolls the list. */
-[aria-label^='Reorder '] {
+[data-testid='drag-handle'] {
   touch-action: none !important;
   cursor: grab !important;
+}
+
+/*
+ * react-native-web subtracts the scroll offset of each offset parent when it measures a row, and
+ * a phone does not. These values stop the list from being an offset parent, so a drag after
+ * scrolling uses the same row offsets as on a phone.
+ */
+[data-testid='item-list'] {
+  position: static !important;
+  transform: none !important;
 }
 
 #root {

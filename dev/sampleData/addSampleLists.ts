@@ -1,25 +1,26 @@
+import type { List } from '@/schemas/lists';
 import type { Services } from '@/services/createServices';
-import { parseItemLine } from '@/utils/lists/parseItemLine';
+import type { NewItem } from '@/services/lists/createListItemService';
+import { addCalendarDays, getCalendarDate } from '@/utils/calendarDate';
+import { createPlainItem, parseItemLine } from '@/utils/lists/parseItemLine';
 
 import type { SampleDataSet } from './SampleDataSet';
+import { SAMPLE_LISTS, type SampleItem } from './sampleLists';
 
-const SAMPLE_LISTS: Record<SampleDataSet, { title: string; lines: string[] }[]> = {
-  typical: [
-    { title: 'Weekly', lines: ['Milk x2 3.49', 'Bread', 'Coffee beans 12.50', 'Avocados x3 1.29'] },
-  ],
-  extreme: [
-    {
-      title: 'Everything for the kitchen, hallway and upstairs bathroom renovation',
-      lines: ['Hand-finished solid oak worktop with an undermounted sink x999 999999.99'],
-    },
-  ],
-};
+function createNewItem({ line, reminder, ...fields }: SampleItem, listKind: List['kind']): NewItem {
+  const parsedItem = listKind === 'shopping' ? parseItemLine(line, '.') : createPlainItem(line);
+  if (!reminder) return { ...parsedItem, ...fields };
+  const date = addCalendarDays(getCalendarDate(new Date()), reminder.dayOffset);
+  return { ...parsedItem, ...fields, reminderAt: `${date}T${reminder.clockTime}` };
+}
 
 export function addSampleLists({ lists, listItems }: Services, dataSet: SampleDataSet): void {
-  for (const { title, lines } of SAMPLE_LISTS[dataSet]) {
+  // The newest list is shown first.
+  for (const { items, ...fields } of [...SAMPLE_LISTS[dataSet]].reverse()) {
+    const list = lists.createList(fields);
     listItems.addItems(
-      lists.createList({ title }).id,
-      lines.map((line) => parseItemLine(line, '.')),
+      list.id,
+      items.map((item) => createNewItem(item, list.kind)),
     );
   }
 }

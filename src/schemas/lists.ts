@@ -12,6 +12,8 @@ import {
 
 import { createRequiredTextSchema, idSchema, localDateTimeSchema, timestampSchema } from './common';
 
+const PRICE_LIMIT_MESSAGE = `Prices go up to ${MAX_UNIT_PRICE.toLocaleString()}`;
+
 export const listSchema = z.object({
   id: idSchema,
   title: createRequiredTextSchema('Give the list a name', MAX_LIST_TITLE_LENGTH),
@@ -25,14 +27,19 @@ export const listSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-export const listFormSchema = listSchema.pick({ title: true });
-
 export const listItemSchema = z.object({
   id: idSchema,
   listId: idSchema,
   name: createRequiredTextSchema('Give the item a name', MAX_ITEM_NAME_LENGTH),
-  quantity: z.number().positive().max(MAX_QUANTITY),
-  unitPrice: z.number().min(-MAX_UNIT_PRICE).max(MAX_UNIT_PRICE).nullable(),
+  quantity: z
+    .number()
+    .positive('Enter more than 0')
+    .max(MAX_QUANTITY, `Enter ${MAX_QUANTITY} or less`),
+  unitPrice: z
+    .number()
+    .min(-MAX_UNIT_PRICE, PRICE_LIMIT_MESSAGE)
+    .max(MAX_UNIT_PRICE, PRICE_LIMIT_MESSAGE)
+    .nullable(),
   checked: z.boolean(),
   position: z.int().nonnegative(),
   note: z.string(),
@@ -47,5 +54,4 @@ export const itemHistorySchema = listItemSchema.pick({ name: true, unitPrice: tr
 
 export type ItemHistoryEntry = z.infer<typeof itemHistorySchema>;
 export type List = z.infer<typeof listSchema>;
-export type ListFormValues = z.infer<typeof listFormSchema>;
 export type ListItem = z.infer<typeof listItemSchema>;

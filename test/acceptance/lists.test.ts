@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/support/renderApp';
+import { getRowNames, pressMenuAction } from '@test/support/renderList';
 import { enterText, pressButton, pressControl, submitText } from '@test/support/userActions';
 
 async function createWeeklyList(...lines) {
@@ -8,12 +9,6 @@ async function createWeeklyList(...lines) {
   await enterText('List name', 'Weekly');
   await pressButton('Create list');
   for (const line of lines) await submitText('New item', line);
-}
-
-function getUncheckedNames() {
-  return screen
-    .getAllByRole('checkbox', { checked: false })
-    .map((checkbox) => checkbox.props.accessibilityLabel);
 }
 
 test('check 1: a fresh install shows the empty state', async () => {
@@ -62,7 +57,7 @@ test('check 3: an item without a price leaves the total unchanged', async () => 
 
   await createWeeklyList('Milk x2 3.49', 'Bread');
 
-  expect(getUncheckedNames()).toEqual(['Milk', 'Bread']);
+  expect(getRowNames({ checked: false })).toEqual(['Milk', 'Bread']);
   expect(screen.getByLabelText('List total $6.98')).toBeOnTheScreen();
 });
 
@@ -73,21 +68,19 @@ test('check 4: Uncheck all unchecks every item and keeps the order', async () =>
   await pressControl('checkbox', 'Milk');
   await pressControl('checkbox', 'Bread');
 
-  await pressButton('List menu');
-  await pressButton('Uncheck all');
+  await pressMenuAction('Uncheck all');
 
-  expect(getUncheckedNames()).toEqual(['Milk', 'Bread', 'Eggs']);
+  expect(getRowNames({ checked: false })).toEqual(['Milk', 'Bread', 'Eggs']);
 });
 
 test('check 5: a list created from a template has the same items, unchecked', async () => {
   await renderApp();
   await createWeeklyList('Milk x2 3.49', 'Bread');
   await pressControl('checkbox', 'Milk');
-  await pressButton('List menu');
-  await pressButton('Save as template');
+  await pressMenuAction('Save as template');
   await pressButton('Back');
 
   await pressButton('New list from Weekly');
 
-  expect(getUncheckedNames()).toEqual(['Milk', 'Bread']);
+  expect(getRowNames({ checked: false })).toEqual(['Milk', 'Bread']);
 });

@@ -1,67 +1,96 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { attemptWrite } from '@/components/ui/attemptAction';
-import { Badge } from '@/components/ui/Badge';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useServices } from '@/providers/ServicesContext';
-import type { ListItem } from '@/schemas/lists';
-import { calculateLineTotalCents } from '@/utils/lists/calculateTotals';
+import { createThemedStyles } from '@/providers/ThemeProvider';
+import type { List, ListItem } from '@/schemas/lists';
+import type { LocalDateTime } from '@/utils/lists/localDateTime';
+
+import { ItemSummaryButton } from './ItemSummaryButton';
+
+const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
+const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
 interface ItemRowProps {
+  list: List;
   item: ListItem;
+  currentDateTime: LocalDateTime;
+  isFirst: boolean;
+  isLast: boolean;
+  isDragged: boolean;
+  onEdit: (itemId: string) => void;
+  onMove: (item: ListItem, rowOffset: number) => void;
   onDragStart: () => void;
 }
 
-export function ItemRow({ item, onDragStart }: ItemRowProps): ReactNode {
+export const ItemRow = memo(function ItemRow({
+  list,
+  item,
+  currentDateTime,
+  isFirst,
+  isLast,
+  isDragged,
+  onEdit,
+  onMove,
+  onDragStart,
+}: ItemRowProps): ReactNode {
+  const styles = useStyles();
   const { listItems } = useServices();
-  const { formatCents, formatNumber } = useFormatters();
-  const color = item.checked ? 'textSecondary' : 'text';
-  return (
-    <View style={styles.row}>
-      <Checkbox
-        label={item.name}
-        isChecked={item.checked}
-        onChange={(isChecked) => attemptWrite(() => listItems.setItemChecked(item, isChecked))}
-      />
-      <View style={styles.nameLine}>
-        <AppText
-          variant="rowTitle"
-          font="medium"
-          color={color}
-          style={[styles.name, item.checked && styles.checkedName]}
-        >
-          {item.name}
-        </AppText>
-        {item.quantity !== 1 && <Badge label={`×${formatNumber(item.quantity)}`} tint="grey" />}
-      </View>
-      {item.unitPrice !== null && (
-        <AppText font="semibold" color={color} isTabular>
-          {formatCents(calculateLineTotalCents(item.quantity, item.unitPrice))}
-        </AppText>
-      )}
-      <Touchable aria-label={`Reorder ${item.name}`} onPressIn={onDragStart} style={styles.handle}>
-        <Icon name="reorder-two" color="border" />
-      </Touchable>
-    </View>
-  );
-}
+  const moveActions = [...(isFirst ? [] : [MOVE_UP_ACTION]), ...(isLast ? [] : [MOVE_DOWN_ACTION])];
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: SPACING.xs },
-  nameLine: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingRight: SPACING.sm,
-  },
-  name: { flexShrink: 1 },
-  checkedName: { textDecorationLine: 'line-through' },
-  handle: { alignItems: 'center' },
+  function runMoveAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === MOVE_UP_ACTION.name) onMove(item, -1);
+    if (actionName === MOVE_DOWN_ACTION.name) onMove(item, 1);
+  }
+
+  return (
+    <CardSegment isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
+      <View
+        style={[styles.row, list.isTemplate && styles.templateRow, isDragged && styles.draggedRow]}
+      >
+        {!list.isTemplate && (
+          <Checkbox
+            label={item.name}
+            isChecked={item.checked}
+            onChange={(isChecked) => attemptWrite(() => listItems.setItemChecked(item, isChecked))}
+          />
+        )}
+        <ItemSummaryButton
+          item={item}
+          hasAmounts={list.kind === 'shopping'}
+          currentDateTime={currentDateTime}
+          accessibilityActions={moveActions}
+          onAccessibilityAction={runMoveAction}
+          onPress={() => onEdit(item.id)}
+        />
+        {/* Screen readers use the move actions instead of this handle. */}
+        <Touchable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          testID="drag-handle"
+          onPressIn={onDragStart}
+          style={styles.handle}
+        >
+          <Icon name="reorder-two" color="border" />
+        </Touchable>
+      </View>
+    </CardSegment>
+  );
 });
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', minHeight: 60, paddingHorizontal: SPACING.xs },
+  templateRow: { paddingLeft: SPACING.lg },
+  draggedRow: {
+    borderRadius: RADIUS.card,
+    boxShadow: `0 0 0 2px ${colors.accent}, ${SHADOWS.floating}`,
+  },
+  handle: { alignItems: 'center' },
+}));

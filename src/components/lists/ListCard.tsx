@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,47 +10,70 @@ import { SPACING } from '@/constants/theme';
 import { useListItems } from '@/hooks/lists/useListItems';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { List } from '@/schemas/lists';
-import { calculateTotals } from '@/utils/lists/calculateTotals';
+import { calculateProgress } from '@/utils/lists/calculateProgress';
+import type { LocalDateTime } from '@/utils/lists/localDateTime';
+import { summarizeList } from '@/utils/lists/summarizeList';
+
+import { AmountLayout } from './AmountLayout';
 
 interface ListCardProps {
   list: List;
+  currentDateTime: LocalDateTime;
 }
 
-export function ListCard({ list }: ListCardProps): ReactNode {
+export const ListCard = memo(function ListCard({
+  list,
+  currentDateTime,
+}: ListCardProps): ReactNode {
   const navigation = useNavigation();
-  const { formatCents } = useFormatters();
+  const formatters = useFormatters();
   const items = useListItems(list.id);
-  const checkedCount = items.filter((item) => item.checked).length;
-  const summary =
-    items.length > 0 ? `${items.length - checkedCount} of ${items.length} left` : 'Empty';
-  const total = formatCents(calculateTotals(items).listTotalCents);
+  const { progressText, totalText, reminderText, isOverdue } = summarizeList(
+    list,
+    items,
+    currentDateTime,
+    formatters,
+  );
   return (
     <Card
-      accessibilityLabel={`${list.title}, ${summary}, ${total}`}
+      accessibilityLabel={[list.title, progressText, totalText, reminderText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('ListDetail', { listId: list.id })}
       style={styles.card}
     >
       <View style={styles.row}>
         <IconTile icon={list.icon} tint={list.tint} />
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {list.title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {summary}
-          </AppText>
+          <AmountLayout
+            amount={
+              totalText !== null && (
+                <AppText variant="rowTitle" isTabular>
+                  {totalText}
+                </AppText>
+              )
+            }
+          >
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {list.title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {progressText}
+              {reminderText !== null && ' · '}
+              <AppText variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
+                {reminderText}
+              </AppText>
+            </AppText>
+          </AmountLayout>
         </View>
-        <AppText variant="rowTitle" isTabular>
-          {total}
-        </AppText>
       </View>
-      <ProgressBar label="Checked items" progress={checkedCount / Math.max(items.length, 1)} />
+      <ProgressBar label="Checked items" progress={calculateProgress(items).checkedFraction} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { gap: 10, paddingVertical: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });

@@ -1,19 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { attemptWrite } from '@/components/ui/attemptAction';
 import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import { DEFAULT_LIST_ICONS } from '@/constants/lists';
+import { usePriceFormat } from '@/hooks/lists/usePriceFormat';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
-import { listFormSchema, type ListFormValues } from '@/schemas/lists';
+import { createListFormSchema, getListFormValues, type ListInput } from '@/schemas/listForms';
+
+import { ListAppearanceFields } from './ListAppearanceFields';
+
+const KIND_OPTIONS = [
+  { value: 'shopping', label: 'Shopping', icon: DEFAULT_LIST_ICONS.shopping },
+  { value: 'todo', label: 'To-do', icon: DEFAULT_LIST_ICONS.todo },
+] as const;
+
+const KIND_HINTS: Record<ListInput['kind'], string> = {
+  shopping: 'Reads quantities and prices, and adds them up.',
+  todo: 'Keeps each line as you type it, with no prices.',
+};
 
 interface ListFormSheetProps {
   title: string;
   submitLabel: string;
-  initialValues: ListFormValues;
-  onSubmit: (values: ListFormValues) => void;
+  initialValues: ListInput;
+  focusedField?: 'title' | 'budget';
+  onSubmit: (input: ListInput) => void;
   onClose: () => void;
 }
 
@@ -21,14 +38,30 @@ export function ListFormSheet({
   title,
   submitLabel,
   initialValues,
+  focusedField = 'title',
   onSubmit,
   onClose,
 }: ListFormSheetProps): ReactNode {
-  const form = useForm({ resolver: zodResolver(listFormSchema), defaultValues: initialValues });
-  const writeOnce = useSingleWrite();
-  const submitForm = form.handleSubmit((values) => {
-    if (writeOnce(() => attemptWrite(() => onSubmit(values)))) onClose();
+  const format = usePriceFormat();
+  const form = useForm({
+    resolver: zodResolver(createListFormSchema(format)),
+    defaultValues: getListFormValues(initialValues, format),
   });
+  const [kind, icon, tint] = useWatch({ control: form.control, name: ['kind', 'icon', 'tint'] });
+  const writeOnce = useSingleWrite();
+
+  const submitForm = form.handleSubmit((input) => {
+    if (writeOnce(() => attemptWrite(() => onSubmit(input)))) onClose();
+  });
+
+  function setKind(nextKind: ListInput['kind']): void {
+    form.setValue('kind', nextKind, { shouldDirty: true });
+    if (icon === DEFAULT_LIST_ICONS[kind])
+      form.setValue('icon', DEFAULT_LIST_ICONS[nextKind], { shouldDirty: true });
+    // A to-do list hides the budget field, where an invalid value would block saving.
+    if (nextKind === 'todo') form.resetField('budget');
+  }
+
   return (
     <Sheet
       title={title}
@@ -40,10 +73,32 @@ export function ListFormSheet({
         form={form}
         name="title"
         label="List name"
-        placeholder="Weekly shop"
-        autoFocus
+        placeholder={kind === 'shopping' ? 'Weekly shop' : 'This weekend'}
+        autoFocus={focusedField === 'title'}
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
+      />
+      <Field label="Type" hint={KIND_HINTS[kind]}>
+        <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      </Field>
+      {kind === 'shopping' && (
+        <FormTextField
+          form={form}
+          name="budget"
+          label="Budget"
+          prefix={format.currencySymbol}
+          placeholder="Optional"
+          keyboardType="decimal-pad"
+          autoFocus={focusedField === 'budget'}
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
+      )}
+      <ListAppearanceFields
+        icon={icon}
+        tint={tint}
+        onIconChange={(value) => form.setValue('icon', value, { shouldDirty: true })}
+        onTintChange={(value) => form.setValue('tint', value, { shouldDirty: true })}
       />
     </Sheet>
   );

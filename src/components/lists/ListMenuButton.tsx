@@ -1,51 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { attemptWrite } from '@/components/ui/attemptAction';
+import { attemptUndoableWrite } from '@/components/ui/attemptAction';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { type MenuAction, MenuSheet } from '@/components/ui/MenuSheet';
-import { showToast } from '@/components/ui/showToast';
+import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { useServices } from '@/providers/ServicesContext';
 import type { List } from '@/schemas/lists';
 
 import { ListFormSheet } from './ListFormSheet';
+import { type ListDialogName, ListMenuSheet } from './ListMenuSheet';
 
 interface ListMenuButtonProps {
   list: List;
+  onDeleted: () => void;
 }
 
-export function ListMenuButton({ list }: ListMenuButtonProps): ReactNode {
-  const navigation = useNavigation();
-  const { lists, listItems } = useServices();
-  const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
+export function ListMenuButton({ list, onDeleted }: ListMenuButtonProps): ReactNode {
+  const { lists } = useServices();
+  const writeOnce = useSingleWrite();
+  const [overlay, setOverlay] = useState<'menu' | ListDialogName | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
-  function saveTemplate(): void {
-    lists.saveAsTemplate(list.id);
-    showToast({ message: 'Saved as a template' });
-  }
-
   function deleteList(): void {
-    lists.deleteList(list.id);
-    navigation.goBack();
+    const message = `Deleted “${list.title}”`;
+    if (writeOnce(() => attemptUndoableWrite(message, () => lists.deleteList(list.id))))
+      onDeleted();
   }
-
-  const actions: MenuAction[] = [
-    {
-      label: 'Uncheck all',
-      icon: 'refresh',
-      onPress: () => attemptWrite(() => listItems.uncheckAllItems(list.id)),
-    },
-    { label: 'Save as template', icon: 'copy', onPress: () => attemptWrite(saveTemplate) },
-    { label: 'Rename', icon: 'pencil', onPress: () => setOverlay('rename') },
-    {
-      label: 'Delete list',
-      icon: 'trash',
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
-    },
-  ];
 
   return (
     <>
@@ -56,24 +36,29 @@ export function ListMenuButton({ list }: ListMenuButtonProps): ReactNode {
         onPress={() => setOverlay('menu')}
       />
       {overlay === 'menu' && (
-        <MenuSheet title={list.title} actions={actions} onClose={closeOverlay} />
+        <ListMenuSheet list={list} onOpenDialog={setOverlay} onClose={closeOverlay} />
       )}
-      {overlay === 'rename' && (
+      {(overlay === 'title' || overlay === 'budget') && (
         <ListFormSheet
-          title="Rename list"
+          title={list.isTemplate ? 'Edit template' : 'Edit list'}
           submitLabel="Save"
-          initialValues={{ title: list.title }}
-          onSubmit={(values) => lists.updateList(list.id, values)}
+          initialValues={list}
+          focusedField={overlay}
+          onSubmit={(input) => lists.updateList(list.id, input)}
           onClose={closeOverlay}
         />
       )}
       {overlay === 'delete' && (
         <ConfirmDialog
           title={`Delete “${list.title}”?`}
-          message="Its items and reminders go with it."
+          message={
+            list.isTemplate
+              ? 'Lists you made from this template stay.'
+              : 'Its items and reminders go with it.'
+          }
           confirmLabel="Delete"
           isDestructive
-          onConfirm={() => attemptWrite(deleteList)}
+          onConfirm={deleteList}
           onCancel={closeOverlay}
         />
       )}

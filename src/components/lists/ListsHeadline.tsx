@@ -4,16 +4,23 @@ import { Headline } from '@/components/ui/Headline';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
 import { formatCount } from '@/utils/formatCount';
+import { type LocalDateTime, parseLocalDateTime } from '@/utils/lists/localDateTime';
 
 function getDayPeriod(hour: number): string {
   if (hour < 12) return 'morning';
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-export function ListsHeadline(): ReactNode {
+interface ListsHeadlineProps {
+  currentDateTime: LocalDateTime;
+}
+
+export function ListsHeadline({ currentDateTime }: ListsHeadlineProps): ReactNode {
   const { listItems } = useServices();
   const uncheckedCount = useStoreState(listItems.store, listItems.getUncheckedCount);
-  if (uncheckedCount === 0)
-    return <Headline prefix="Good " highlight={getDayPeriod(new Date().getHours())} />;
+  if (uncheckedCount === 0) {
+    const hour = parseLocalDateTime(currentDateTime).getHours();
+    return <Headline prefix="Good " highlight={getDayPeriod(hour)} />;
+  }
   return <Headline highlight={formatCount(uncheckedCount, 'thing')} suffix=" to tick off" />;
 }

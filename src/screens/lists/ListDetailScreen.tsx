@@ -1,44 +1,93 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { ItemEditSheet } from '@/components/lists/ItemEditSheet';
 import { ItemEntryField } from '@/components/lists/ItemEntryField';
 import { ItemList } from '@/components/lists/ItemList';
+import { ListFooter } from '@/components/lists/ListFooter';
 import { ListMenuButton } from '@/components/lists/ListMenuButton';
-import { ListsIllustration } from '@/components/lists/ListsIllustration';
-import { TotalsFooter } from '@/components/lists/TotalsFooter';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { NotFoundView } from '@/components/ui/NotFoundView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { showToast } from '@/components/ui/showToast';
 import { useListItems } from '@/hooks/lists/useListItems';
+import { useScrollToEnd } from '@/hooks/lists/useScrollToEnd';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStoreState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/ServicesContext';
 
-export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'>): ReactNode {
-  const { listId } = route.params;
+// A scroll to the end renders every row on the way, which is too slow for a longer list.
+const MAX_AUTO_SCROLL_ITEM_COUNT = 80;
+
+export function ListDetailScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'ListDetail'>): ReactNode {
   const { lists } = useServices();
-  const list = useStoreState(lists.store, (state) => state.find(({ id }) => id === listId));
-  const items = useListItems(listId);
+  const list = useStoreState(lists.store, (state) => state.find(({ id }) => id === params.listId));
+  const items = useListItems(params.listId);
+  const inputRef = useRef<TextInput>(null);
+  const [hasEntryText, setHasEntryText] = useState(false);
+  const [editedItemId, setEditedItemId] = useState<string | null>(null);
+  const leaveGuard = useLeaveGuard(hasEntryText);
+  const { listRef, requestScrollToEnd, handleContentSizeChange } = useScrollToEnd();
+  const editedItem = items.find(({ id }) => id === editedItemId);
+
+  // Each link supplies a new `params` object, also when this list is already open.
+  useEffect(() => {
+    if (params.shouldFocusInput) inputRef.current?.focus();
+  }, [params]);
+
+  function showAddedItem(): void {
+    if (items.length < MAX_AUTO_SCROLL_ITEM_COUNT) requestScrollToEnd();
+    else showToast({ message: 'Added to the end of the list' });
+  }
+
   if (!list) return <NotFoundView subject="List" />;
   return (
     <Screen>
-      <ScreenHeader
-        title={list.title}
-        onBack={navigation.goBack}
-        actions={<ListMenuButton list={list} />}
-      >
-        <ItemEntryField list={list} autoFocus={items.length === 0} />
-      </ScreenHeader>
-      {items.length > 0 ? (
-        <ItemList items={items} />
-      ) : (
-        <EmptyState
-          illustration={<ListsIllustration />}
-          title="Nothing here yet"
-          message="Add a quantity and a price as you type, like “Milk x2 3.49”."
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <ScreenHeader
+          title={list.title}
+          onBack={navigation.goBack}
+          actions={<ListMenuButton list={list} onDeleted={() => leaveGuard.leaveScreen()} />}
+        >
+          <ItemEntryField
+            list={list}
+            inputRef={inputRef}
+            autoFocus={items.length === 0 || params.shouldFocusInput === true}
+            onHasTextChange={setHasEntryText}
+            onItemAdded={showAddedItem}
+          />
+        </ScreenHeader>
+        <ItemList
+          list={list}
+          items={items}
+          listRef={listRef}
+          onEditItem={setEditedItemId}
+          onContentSizeChange={handleContentSizeChange}
+        />
+        <ListFooter list={list} items={items} />
+      </KeyboardAvoidingView>
+      {editedItem && (
+        <ItemEditSheet
+          key={editedItem.id}
+          list={list}
+          item={editedItem}
+          onClose={() => setEditedItemId(null)}
         />
       )}
-      <TotalsFooter items={items} />
+      {leaveGuard.isConfirming && (
+        <DiscardChangesDialog
+          onDiscard={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AdBanner } from '@/components/ads/AdBanner';
 import { ListCard } from '@/components/lists/ListCard';
 import { ListFormSheet } from '@/components/lists/ListFormSheet';
 import { ListsHeadline } from '@/components/lists/ListsHeadline';
@@ -14,13 +15,19 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Wordmark } from '@/components/ui/Wordmark';
+import { DEFAULT_LIST_FIELDS } from '@/constants/lists';
 import { SPACING } from '@/constants/theme';
+import { useCurrentDateTime } from '@/hooks/lists/useCurrentDateTime';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
+import { formatExampleLine } from '@/utils/lists/formatExampleLine';
 
 export function ListsScreen(): ReactNode {
   const navigation = useNavigation();
   const { lists } = useServices();
+  const formatters = useFormatters();
+  const currentDateTime = useCurrentDateTime();
   const allLists = useStoreState(lists.store, (state) => state);
   const [isCreating, setIsCreating] = useState(false);
   const activeLists = allLists.filter((list) => !list.isTemplate);
@@ -30,19 +37,27 @@ export function ListsScreen(): ReactNode {
       <ScreenHeader
         title={<Wordmark />}
         actions={
-          <IconButton
-            icon="add"
-            label="New list"
-            variant="accent"
-            onPress={() => setIsCreating(true)}
-          />
+          <>
+            <IconButton
+              icon="search"
+              label="Search"
+              variant="header"
+              onPress={() => navigation.navigate('Search')}
+            />
+            <IconButton
+              icon="add"
+              label="New list"
+              variant="accent"
+              onPress={() => setIsCreating(true)}
+            />
+          </>
         }
       >
-        <ListsHeadline />
+        <ListsHeadline currentDateTime={currentDateTime} />
       </ScreenHeader>
       <ScreenList
         data={activeLists}
-        renderItem={({ item }) => <ListCard list={item} />}
+        renderItem={({ item }) => <ListCard list={item} currentDateTime={currentDateTime} />}
         contentContainerStyle={styles.content}
         ListHeaderComponent={activeLists.length > 0 ? <SectionTitle title="Your lists" /> : null}
         ListFooterComponent={
@@ -52,8 +67,12 @@ export function ListsScreen(): ReactNode {
           <EmptyState
             illustration={<ListsIllustration />}
             title="No lists yet"
-            message="Type “Milk x2 3.49” and watch the total add up as you shop."
+            message={`Type “${formatExampleLine(formatters)}” and watch the total add up as you shop.`}
             action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}
+            secondaryAction={{
+              label: 'Restore from a backup',
+              onPress: () => navigation.navigate('Backup'),
+            }}
           />
         }
       />
@@ -61,13 +80,14 @@ export function ListsScreen(): ReactNode {
         <ListFormSheet
           title="New list"
           submitLabel="Create list"
-          initialValues={{ title: '' }}
+          initialValues={{ ...DEFAULT_LIST_FIELDS, title: '' }}
           onSubmit={(values) =>
             navigation.navigate('ListDetail', { listId: lists.createList(values).id })
           }
           onClose={() => setIsCreating(false)}
         />
       )}
+      <AdBanner />
     </Screen>
   );
 }

@@ -1,15 +1,18 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { insertRows } from '@/database/insertRows';
-import { listItemsTable } from '@/database/tables/lists';
-import { type ListItem, listItemSchema } from '@/schemas/lists';
-import { createLazyStore, type ReadableStore } from '@/services/createLazyStore';
+import { itemHistoryTable, listItemsTable } from '@/database/tables/lists';
+import { type ItemHistoryEntry, type List, type ListItem, listItemSchema } from '@/schemas/lists';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { countUncheckedItems, readListItems } from './listItemQueries';
+import { createItemStore, type ItemReader } from './createItemStore';
+import { readSuggestions, recordItemHistory } from './itemHistoryQueries';
+import { createItemIdCondition, readList, writeItemPositions } from './listItemQueries';
 
 type ItemKey = Pick<ListItem, 'id' | 'listId'>;
-type NewItem = Pick<ListItem, 'name'> & Partial<Omit<ListItem, keyof ItemKey | 'position'>>;
+type ItemFields = Omit<ListItem, keyof ItemKey | 'position'>;
+type UndoFunction = () => void;
+export type NewItem = Pick<ListItem, 'name'> & Partial<ItemFields>;
 
 const DEFAULT_ITEM_FIELDS = {
   quantity: 1,
@@ -19,55 +22,79 @@ const DEFAULT_ITEM_FIELDS = {
   reminderAt: null,
 };
 
-/** Filled on demand by `getItems` and `getUncheckedCount`. */
-interface ItemCache {
-  itemsByListId: Map<string, ListItem[]>;
-  uncheckedCount: number | null;
-}
-
-export interface ListItemService {
-  store: ReadableStore<ItemCache>;
-  /** Returns the items in position order. The array keeps its identity until one changes. */
-  getItems: (listId: string) => ListItem[];
-  getUncheckedCount: () => number;
+export interface ListItemService extends ItemReader {
   addItems: (listId: string, newItems: NewItem[]) => ListItem[];
+  updateItem: (item: ItemKey, changes: Partial<ItemFields>) => void;
   setItemChecked: (item: ItemKey, checked: boolean) => void;
-  uncheckAllItems: (listId: string) => void;
   moveItem: (item: ItemKey, targetPosition: number) => void;
-  invalidateState: () => void;
+  deleteItems: (listId: string, itemIds: string[]) => UndoFunction;
+  deleteCheckedItems: (listId: string) => UndoFunction;
+  uncheckAllItems: (listId: string) => UndoFunction;
+  /** Queries the database on each call. `store` notifies when the result may have changed. */
+  getSuggestions: (list: List, query: string) => ItemHistoryEntry[];
+  deleteSuggestion: (suggestion: ItemHistoryEntry) => UndoFunction;
 }
 
 export function createListItemService({
   database,
   cryptoProvider,
 }: ServiceContext): ListItemService {
-  const store = createLazyStore<ItemCache>(() => ({
-    itemsByListId: new Map(),
-    uncheckedCount: null,
-  }));
+  const { publishItems, ...itemReader } = createItemStore(database);
+  const { getItems, invalidateState } = itemReader;
 
-  function getItems(listId: string): ListItem[] {
-    const { itemsByListId } = store.getState();
-    const items = itemsByListId.get(listId) ?? readListItems(database, listId);
-    itemsByListId.set(listId, items);
-    return items;
+  function getItem({ id, listId }: ItemKey): ListItem {
+    const item = getItems(listId).find((candidate) => candidate.id === id);
+    if (!item) throw new RangeError(`List ${listId} has no item with id ${id}`);
+    return item;
   }
 
-  function publishItems(listId: string, items: ListItem[]): void {
-    store.updateState(({ itemsByListId }) => ({
-      itemsByListId: new Map(itemsByListId).set(listId, items),
-      uncheckedCount: null,
-    }));
+  function getCheckedItemIds(listId: string): string[] {
+    return getItems(listId).flatMap(({ id, checked }) => (checked ? [id] : []));
+  }
+
+  function setItemsChecked(listId: string, itemIds: string[], checked: boolean): void {
+    database.update(listItemsTable).set({ checked }).where(createItemIdCondition(itemIds)).run();
+    const changedIds = new Set(itemIds);
+    publishItems(
+      listId,
+      getItems(listId).map((item) => (changedIds.has(item.id) ? { ...item, checked } : item)),
+    );
+  }
+
+  /** Runs `writeRows` and renumbers `items` as 0..n-1, in one transaction. */
+  function saveItemOrder(listId: string, items: ListItem[], writeRows?: () => void): void {
+    database.transaction(() => {
+      writeRows?.();
+      writeItemPositions(database, items);
+    });
+    publishItems(
+      listId,
+      items.map((item, position) => (item.position === position ? item : { ...item, position })),
+    );
+  }
+
+  /** Skips what a later change made invalid: the list was deleted, or a restore recreated an item. */
+  function reinsertItems(listId: string, deletedItems: ListItem[]): void {
+    if (!readList(database, listId)) return;
+    const items = [...getItems(listId)];
+    const existingIds = new Set(items.map(({ id }) => id));
+    const missingItems = deletedItems.filter(({ id }) => !existingIds.has(id));
+    for (const item of missingItems) items.splice(item.position, 0, item);
+    saveItemOrder(listId, items, () => insertRows(database, listItemsTable, missingItems));
+  }
+
+  function deleteItems(listId: string, itemIds: string[]): UndoFunction {
+    const deletedIds = new Set(itemIds);
+    const deletedItems = getItems(listId).filter(({ id }) => deletedIds.has(id));
+    const remainingItems = getItems(listId).filter(({ id }) => !deletedIds.has(id));
+    saveItemOrder(listId, remainingItems, () =>
+      database.delete(listItemsTable).where(createItemIdCondition(itemIds)).run(),
+    );
+    return () => reinsertItems(listId, deletedItems);
   }
 
   return {
-    store,
-    getItems,
-    getUncheckedCount() {
-      const cache = store.getState();
-      cache.uncheckedCount ??= countUncheckedItems(database);
-      return cache.uncheckedCount;
-    },
+    ...itemReader,
     addItems(listId, newItems) {
       const items = getItems(listId);
       const addedItems = newItems.map((newItem, index) =>
@@ -79,47 +106,52 @@ export function createListItemService({
           position: items.length + index,
         }),
       );
-      database.transaction(() => insertRows(database, listItemsTable, addedItems));
+      database.transaction(() => {
+        insertRows(database, listItemsTable, addedItems);
+        recordItemHistory(database, listId, addedItems);
+      });
       publishItems(listId, [...items, ...addedItems]);
       return addedItems;
     },
-    setItemChecked({ id, listId }, checked) {
-      database.update(listItemsTable).set({ checked }).where(eq(listItemsTable.id, id)).run();
+    updateItem({ id, listId }, changes) {
+      const updatedItem = listItemSchema.parse({ ...getItem({ id, listId }), ...changes });
+      database.transaction(() => {
+        database.update(listItemsTable).set(updatedItem).where(eq(listItemsTable.id, id)).run();
+        recordItemHistory(database, listId, [updatedItem]);
+      });
       publishItems(
         listId,
-        getItems(listId).map((item) => (item.id === id ? { ...item, checked } : item)),
+        getItems(listId).map((item) => (item.id === id ? updatedItem : item)),
       );
     },
+    setItemChecked: ({ id, listId }, checked) => setItemsChecked(listId, [id], checked),
+    moveItem(itemKey, targetPosition) {
+      const movedItem = getItem(itemKey);
+      const items = getItems(itemKey.listId).filter((item) => item !== movedItem);
+      if (targetPosition < 0 || targetPosition > items.length) {
+        throw new RangeError(
+          `targetPosition must be 0-${items.length}, received ${targetPosition}`,
+        );
+      }
+      items.splice(targetPosition, 0, movedItem);
+      saveItemOrder(itemKey.listId, items);
+    },
+    deleteItems,
+    deleteCheckedItems: (listId) => deleteItems(listId, getCheckedItemIds(listId)),
     uncheckAllItems(listId) {
-      database
-        .update(listItemsTable)
-        .set({ checked: false })
-        .where(eq(listItemsTable.listId, listId))
-        .run();
-      publishItems(listId, readListItems(database, listId));
+      const itemIds = getCheckedItemIds(listId);
+      setItemsChecked(listId, itemIds, false);
+      return () => setItemsChecked(listId, itemIds, true);
     },
-    moveItem({ id, listId }, targetPosition) {
-      const sourcePosition = getItems(listId).findIndex((item) => item.id === id);
-      const { position } = listItemsTable;
-      const movedRange = between(
-        position,
-        Math.min(sourcePosition, targetPosition),
-        Math.max(sourcePosition, targetPosition),
-      );
-      database.transaction(() => {
-        database
-          .update(listItemsTable)
-          .set({ position: sql`${position} + ${Math.sign(sourcePosition - targetPosition)}` })
-          .where(and(eq(listItemsTable.listId, listId), movedRange))
-          .run();
-        database
-          .update(listItemsTable)
-          .set({ position: targetPosition })
-          .where(eq(listItemsTable.id, id))
-          .run();
-      });
-      publishItems(listId, readListItems(database, listId));
+    getSuggestions: (list, query) => readSuggestions(database, list, query),
+    deleteSuggestion(suggestion) {
+      const condition = eq(itemHistoryTable.normalizedName, suggestion.normalizedName);
+      database.delete(itemHistoryTable).where(condition).run();
+      invalidateState();
+      return () => {
+        database.insert(itemHistoryTable).values(suggestion).onConflictDoNothing().run();
+        invalidateState();
+      };
     },
-    invalidateState: store.invalidateState,
   };
 }

@@ -1,8 +1,9 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
+import { DEFAULT_LIST_FIELDS } from '@/constants/lists';
 import { insertRows } from '@/database/insertRows';
 import { listItemsTable, listsTable } from '@/database/tables/lists';
-import { type List, listSchema } from '@/schemas/lists';
+import { type List, type ListItem, listSchema } from '@/schemas/lists';
 import { createLazyStore, type ReadableStore } from '@/services/createLazyStore';
 import type { ServiceContext } from '@/services/ServiceContext';
 
@@ -10,21 +11,13 @@ import type { ListItemService } from './createListItemService';
 
 type ListFields = Omit<List, 'id' | 'createdAt' | 'updatedAt'>;
 
-const DEFAULT_LIST_FIELDS: Omit<ListFields, 'title'> = {
-  kind: 'shopping',
-  icon: 'cart',
-  tint: 'green',
-  budgetCents: null,
-  hideChecked: false,
-  isTemplate: false,
-};
-
 export interface ListService {
   /** Lists and templates, newest first. */
   store: ReadableStore<List[]>;
   createList: (fields: Pick<List, 'title'> & Partial<ListFields>) => List;
   updateList: (listId: string, changes: Partial<ListFields>) => void;
-  deleteList: (listId: string) => void;
+  /** Returns the undo function. */
+  deleteList: (listId: string) => () => void;
   saveAsTemplate: (listId: string) => List;
   createFromTemplate: (templateId: string) => List;
   invalidateState: () => void;
@@ -42,8 +35,12 @@ export function createListService(
       .all(),
   );
 
+  function findList(listId: string): List | undefined {
+    return store.getState().find(({ id }) => id === listId);
+  }
+
   function getList(listId: string): List {
-    const list = store.getState().find(({ id }) => id === listId);
+    const list = findList(listId);
     if (!list) throw new RangeError(`No list has listId ${listId}`);
     return list;
   }
@@ -58,6 +55,15 @@ export function createListService(
     });
   }
 
+  function insertList(list: List, items: ListItem[]): void {
+    database.transaction(() => {
+      database.insert(listsTable).values(list).run();
+      insertRows(database, listItemsTable, items);
+    });
+    store.invalidateState();
+    listItems.invalidateState();
+  }
+
   function copyList(sourceListId: string, { isTemplate }: Pick<List, 'isTemplate'>): List {
     const list = buildList({ ...getList(sourceListId), isTemplate, hideChecked: false });
     const items = listItems.getItems(sourceListId).map((item) => ({
@@ -67,12 +73,7 @@ export function createListService(
       checked: false,
       reminderAt: null,
     }));
-    database.transaction(() => {
-      database.insert(listsTable).values(list).run();
-      insertRows(database, listItemsTable, items);
-    });
-    store.updateState((lists) => [list, ...lists]);
-    listItems.invalidateState();
+    insertList(list, items);
     return list;
   }
 
@@ -91,9 +92,15 @@ export function createListService(
       store.updateState((lists) => lists.map((list) => (list.id === listId ? updatedList : list)));
     },
     deleteList(listId) {
+      const list = findList(listId);
+      const items = listItems.getItems(listId);
       database.delete(listsTable).where(eq(listsTable.id, listId)).run();
       store.updateState((lists) => lists.filter(({ id }) => id !== listId));
       listItems.invalidateState();
+      return () => {
+        // A restore may have recreated the list since the deletion.
+        if (list && !findList(listId)) insertList(list, items);
+      };
     },
     saveAsTemplate: (listId) => copyList(listId, { isTemplate: true }),
     createFromTemplate: (templateId) => copyList(templateId, { isTemplate: false }),

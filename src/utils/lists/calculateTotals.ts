@@ -7,9 +7,13 @@ export interface Totals {
   checkedTotalCents: number;
 }
 
+export function roundToCents(amount: number | Decimal): number {
+  return new Decimal(amount).times(100).round(0, Decimal.roundHalfUp).toNumber();
+}
+
 /** Rounds half up in decimal arithmetic: 1.5 × 0.99 is 149 cents, where binary floats give 148. */
 export function calculateLineTotalCents(quantity: number, unitPrice: number): number {
-  return new Decimal(unitPrice).times(quantity).times(100).round(0, Decimal.roundHalfUp).toNumber();
+  return roundToCents(new Decimal(unitPrice).times(quantity));
 }
 
 export function calculateTotals(
