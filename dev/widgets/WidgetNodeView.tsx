@@ -9,18 +9,14 @@ const ALIGNMENT_BY_GRAVITY: Record<number, string> = { 0b001: 'center', 0b101: '
 
 interface WidgetNodeViewProps {
   node: WidgetNode;
-  fontScale: number;
   onClick: (props: WidgetNodeProps) => void;
 }
 
 /** Draws a native widget tree with CSS flexbox, which approximates Android's LinearLayout. */
-export function WidgetNodeView({ node, fontScale, onClick }: WidgetNodeViewProps): ReactNode {
+export function WidgetNodeView({ node, onClick }: WidgetNodeViewProps): ReactNode {
   const { type, props, children } = node;
-  const style = {
-    ...getBoxStyle(props),
-    ...getFlexStyle(props),
-    ...getTextStyle(props, fontScale),
-  };
+  const { color, fontFamily, fontSize } = props;
+  const style = { ...getBoxStyle(props), ...getFlexStyle(props), color, fontFamily, fontSize };
   if (props.svgString) {
     const url = `data:image/svg+xml,${encodeURIComponent(props.svgString)}`;
     return <img alt="" src={url} style={style} />;
@@ -32,7 +28,7 @@ export function WidgetNodeView({ node, fontScale, onClick }: WidgetNodeViewProps
       )}
       {props.text}
       {children.map((child, index) => (
-        <WidgetNodeView key={index} node={child} fontScale={fontScale} onClick={onClick} />
+        <WidgetNodeView key={index} node={child} onClick={onClick} />
       ))}
     </div>
   );
@@ -72,9 +68,4 @@ function getFlexStyle({ orientation, weight, gravity = 0 }: WidgetNodeProps): CS
     justifyContent: isRow ? horizontalAlignment : verticalAlignment,
     alignItems: isRow ? verticalAlignment : horizontalAlignment,
   };
-}
-
-function getTextStyle(props: WidgetNodeProps, fontScale: number): CSSProperties {
-  const { color, fontFamily, fontSize, allowFontScaling } = props;
-  return { color, fontFamily, fontSize: fontSize && fontSize * (allowFontScaling ? fontScale : 1) };
 }

@@ -13,11 +13,11 @@ interface WidgetViewProps {
 }
 
 export function WidgetView({ label, snapshot, colorScheme, onClick }: WidgetViewProps): ReactNode {
-  const { widthDp, heightDp, fontScale } = snapshot.metrics;
+  const { widthDp, heightDp } = snapshot.metrics;
   const rootNode = buildNativeTree(snapshot, colorScheme);
   return (
     <div role="group" aria-label={label} style={{ width: widthDp, height: heightDp }}>
-      <WidgetNodeView node={rootNode} fontScale={fontScale} onClick={onClick} />
+      <WidgetNodeView node={rootNode} onClick={onClick} />
     </div>
   );
 }

@@ -27,7 +27,7 @@ const nodePropsSchema = z
     color: colorSchema,
     fontFamily: z.string(),
     fontSize: z.number(),
-    allowFontScaling: z.boolean(),
+    allowFontScaling: z.literal(false),
     maxLines: z.literal(1),
     truncate: z.literal('END'),
     svgString: z.string(),

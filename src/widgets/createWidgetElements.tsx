@@ -7,12 +7,13 @@ import { APP_URL, createWidgetUrl } from '@/utils/deepLinks';
 import { BirthdaysWidget } from './views/BirthdaysWidget';
 import { ChecklistWidget } from './views/ChecklistWidget';
 import { MessageWidget } from './views/MessageWidget';
+import { limitFontScale } from './views/widgetLayout';
 
 function createWidgetElement(
   { id, metrics, content }: WidgetSnapshot,
   colors: Colors,
 ): ReactElement {
-  const theme = { colors, metrics };
+  const theme = { colors, metrics: limitFontScale(metrics) };
   switch (content.type) {
     case 'list':
       return <ChecklistWidget theme={theme} list={content} />;

@@ -61,7 +61,7 @@ export function WidgetListPicker({
     <Screen>
       <ScreenHeader title="Choose a list" onBack={onCancel}>
         <AppText color="textSecondaryOnHeader">
-          The widget shows what’s left on it, ready to check off from your home screen.
+          Check off its items right on your home screen.
         </AppText>
         {activeLists.length >= MIN_SEARCHABLE_LIST_COUNT && (
           <SearchField label="Search lists" query={query} onChangeQuery={setQuery} />
@@ -86,7 +86,7 @@ export function WidgetListPicker({
         <EmptyState
           illustration={<ListsIllustration />}
           title="No lists yet"
-          message="Start one now. You can rename it later."
+          message="Start one for this widget. You can rename it in the app later."
           action={{
             label: 'New shopping list',
             icon: 'add',

@@ -19,7 +19,7 @@ import { WidgetText } from './WidgetText';
 import type { WidgetTheme } from './WidgetTheme';
 
 // Fits "384 days", the length of a lunar leap year, at a font scale of 1.
-const COUNTDOWN_COLUMN_WIDTH_DP = 78;
+const COUNTDOWN_COLUMN_WIDTH_DP = 82;
 
 interface BirthdaysWidgetProps {
   theme: WidgetTheme;
@@ -77,10 +77,11 @@ function BirthdayRow({ theme, birthday, heightDp }: BirthdayRowProps): ReactElem
       trailing={<Details theme={theme} birthday={birthday} />}
     >
       <WidgetText
+        theme={theme}
         text={name}
-        color={theme.colors.text}
+
         font="medium"
-        style={{ marginRight: SPACING.xs }}
+        style={{ paddingRight: SPACING.sm }}
       />
     </WidgetRow>
   );
@@ -90,7 +91,7 @@ function DateAndCountdown({ theme, birthday }: BirthdayProps): ReactElement {
   const countdownWidthDp = COUNTDOWN_COLUMN_WIDTH_DP * theme.metrics.fontScale;
   return (
     <FlexWidget style={{ flexDirection: 'row', alignItems: 'center' }}>
-      <WidgetText text={birthday.dateText} color={theme.colors.textSecondary} size="caption" />
+      <WidgetText theme={theme} text={birthday.dateText} color="textSecondary" size="caption" />
       <FlexWidget style={{ width: countdownWidthDp, alignItems: 'flex-end' }}>
         <Countdown theme={theme} birthday={birthday} />
       </FlexWidget>
@@ -98,16 +99,18 @@ function DateAndCountdown({ theme, birthday }: BirthdayProps): ReactElement {
   );
 }
 
-function Countdown({ theme: { colors, metrics }, birthday }: BirthdayProps): ReactElement {
+function Countdown({ theme, birthday }: BirthdayProps): ReactElement {
+  const { colors, metrics } = theme;
   const text = formatCountdown(birthday.daysLeft);
   if (birthday.daysLeft > 0) {
     const size = isNarrowWidget(metrics) ? 'caption' : 'body';
-    return <WidgetText text={text} color={colors.text} font="semibold" size={size} />;
+    return <WidgetText theme={theme} text={text} font="semibold" size={size} />;
   }
   return (
     <WidgetText
+      theme={theme}
       text={text}
-      color={colors.accentText}
+      color="accentText"
       font="semibold"
       size="caption"
       style={{

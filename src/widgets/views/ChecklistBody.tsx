@@ -32,7 +32,7 @@ export function ChecklistBody({ theme, list }: ChecklistBodyProps): ReactElement
       {items.slice(0, layout.rowCount).map((item) => (
         <ItemRow key={item.id} theme={theme} item={item} heightDp={layout.rowHeightDp} />
       ))}
-      {needsFooter && layout.canShowFooter && (
+      {needsFooter && (
         <Footer
           theme={theme}
           hiddenItemCount={uncheckedCount - layout.rowCount}
@@ -49,7 +49,8 @@ interface ItemRowProps {
   heightDp: number;
 }
 
-function ItemRow({ theme: { colors, metrics }, item, heightDp }: ItemRowProps): ReactElement {
+function ItemRow({ theme, item, heightDp }: ItemRowProps): ReactElement {
+  const { colors, metrics } = theme;
   return (
     <WidgetRow
       style={{ height: heightDp, paddingRight: SPACING.sm }}
@@ -62,15 +63,16 @@ function ItemRow({ theme: { colors, metrics }, item, heightDp }: ItemRowProps): 
         item.priceText !== null &&
         !isNarrowWidget(metrics) && (
           <WidgetText
+            theme={theme}
             text={item.priceText}
-            color={colors.textSecondary}
+            color="textSecondary"
             size="caption"
             style={{ marginHorizontal: SPACING.sm }}
           />
         )
       }
     >
-      <WidgetText text={item.label} color={colors.text} />
+      <WidgetText theme={theme} text={item.label} />
     </WidgetRow>
   );
 }
@@ -82,12 +84,14 @@ interface FooterProps {
 }
 
 function Footer({ theme, hiddenItemCount, hasSaveFailed }: FooterProps): ReactElement {
-  const { colors, metrics } = theme;
-  const failureText = isNarrowWidget(metrics) ? 'Couldn’t save' : 'Couldn’t save. Free up storage.';
+  const failureText = isNarrowWidget(theme.metrics)
+    ? 'Couldn’t save'
+    : 'Couldn’t save. Free up storage.';
   return (
     <WidgetText
+      theme={theme}
       text={hasSaveFailed ? failureText : `+${hiddenItemCount} more`}
-      color={hasSaveFailed ? colors.danger : colors.accentText}
+      color={hasSaveFailed ? 'danger' : 'accentText'}
       font="semibold"
       size="caption"
       style={{ marginLeft: MIN_TOUCH_SIZE }}

@@ -43,14 +43,16 @@ export function ChecklistWidget({ theme, list }: ChecklistWidgetProps): ReactEle
   );
 }
 
-function HeaderControls({ theme: { colors, metrics }, list }: ChecklistWidgetProps): ReactElement {
+function HeaderControls({ theme, list }: ChecklistWidgetProps): ReactElement {
+  const { colors, metrics } = theme;
   const { listId, title, uncheckedCount } = list;
   return (
     <FlexWidget style={{ height: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
       {uncheckedCount > 0 && !isNarrowWidget(metrics) && (
         <WidgetText
+          theme={theme}
           text={`${uncheckedCount} left`}
-          color={colors.accent}
+          color="accent"
           font="semibold"
           style={{ marginLeft: SPACING.sm }}
         />

@@ -18,11 +18,9 @@ interface MessageBodyProps {
   messageName: WidgetMessageName;
 }
 
-/** Omits the icon, and then the hint, when the widget is too short for them. */
-export function MessageBody({
-  theme: { colors, metrics },
-  messageName,
-}: MessageBodyProps): ReactElement {
+/** Omits the icon when the widget is too short for it. */
+export function MessageBody({ theme, messageName }: MessageBodyProps): ReactElement {
+  const { colors, metrics } = theme;
   const { icon, tint, title, hint } = WIDGET_MESSAGES[messageName];
   const remainingHeightDp = getBodyHeightDp(metrics) - 2 * getLineHeightDp(metrics);
   const hasIcon = remainingHeightDp >= ICON_DIAMETER_DP + SPACING.lg;
@@ -45,14 +43,13 @@ export function MessageBody({
         />
       )}
       <WidgetText
+        theme={theme}
         text={title}
-        color={colors.text}
+
         font="semibold"
         style={{ marginTop: hasIcon ? SPACING.sm : 0 }}
       />
-      {remainingHeightDp >= 0 && (
-        <WidgetText text={hint} color={colors.textSecondary} size="caption" />
-      )}
+      <WidgetText theme={theme} text={hint} color="textSecondary" size="caption" />
     </FlexWidget>
   );
 }

@@ -23,13 +23,14 @@ interface WidgetFrameProps {
 
 /** The header and the body round their own corners, because Android clips without anti-aliasing. */
 export function WidgetFrame({
-  theme: { colors, metrics },
+  theme,
   icon,
   title,
   action,
   headerControls,
   children,
 }: WidgetFrameProps): ReactElement {
+  const { colors, metrics } = theme;
   const hasIcon = !(headerControls && isNarrowWidget(metrics));
   return (
     <FlexWidget
@@ -48,7 +49,13 @@ export function WidgetFrame({
           backgroundColor: colors.header,
         }}
       >
-        <WidgetText text={title} color={colors.textOnHeader} font="semibold" size="rowTitle" />
+        <WidgetText
+          theme={theme}
+          text={title}
+          color="textOnHeader"
+          font="semibold"
+          size="rowTitle"
+        />
       </WidgetRow>
       <FlexWidget
         style={{

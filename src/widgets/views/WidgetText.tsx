@@ -3,19 +3,24 @@
 import type { ReactElement } from 'react';
 import { TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 
-import { FONT_FAMILIES, FONT_SIZES } from '@/constants/theme';
+import { type ColorName, FONT_FAMILIES, FONT_SIZES } from '@/constants/theme';
+
+import type { WidgetTheme } from './WidgetTheme';
 
 interface WidgetTextProps {
+  theme: WidgetTheme;
   text: string;
-  color: `#${string}`;
-  font?: Exclude<keyof typeof FONT_FAMILIES, 'monospace'>;
+  color?: ColorName;
+  font?: 'regular' | 'medium' | 'semibold';
   size?: keyof typeof FONT_SIZES;
   style?: TextWidgetStyle;
 }
 
+/** One line of text, scaled by the theme's limited font scale instead of the system's. */
 export function WidgetText({
+  theme: { colors, metrics },
   text,
-  color,
+  color = 'text',
   font = 'regular',
   size = 'body',
   style,
@@ -25,7 +30,13 @@ export function WidgetText({
       text={text}
       maxLines={1}
       truncate="END"
-      style={{ color, fontFamily: FONT_FAMILIES[font], fontSize: FONT_SIZES[size], ...style }}
+      allowFontScaling={false}
+      style={{
+        color: colors[color],
+        fontFamily: FONT_FAMILIES[font],
+        fontSize: FONT_SIZES[size] * metrics.fontScale,
+        ...style,
+      }}
     />
   );
 }

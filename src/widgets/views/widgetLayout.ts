@@ -6,13 +6,21 @@ export const BODY_PADDING_DP = SPACING.xs;
 
 const TEXT_LINE_HEIGHT_DP = 22;
 const MIN_ROW_HEIGHT_DP = 32;
+const MIN_NARROW_WIDTH_DP = 150;
 const MIN_REGULAR_WIDTH_DP = 220;
 
 interface RowLayout {
   rowCount: number;
   rowHeightDp: number;
-  /** False when the rows leave no room for a footer. */
-  canShowFooter: boolean;
+}
+
+/** Text follows the system's font scale for as long as a message, or a row and a footer, fit. */
+export function limitFontScale(metrics: WidgetMetrics): WidgetMetrics {
+  const maxFontScale = Math.min(
+    metrics.widthDp / MIN_NARROW_WIDTH_DP,
+    getBodyHeightDp(metrics) / (MIN_ROW_HEIGHT_DP + TEXT_LINE_HEIGHT_DP),
+  );
+  return { ...metrics, fontScale: Math.min(metrics.fontScale, Math.max(maxFontScale, 1)) };
 }
 
 /** A narrow widget omits prices and dates, so that names stay readable. */
@@ -21,7 +29,7 @@ export function isNarrowWidget({ widthDp, fontScale }: WidgetMetrics): boolean {
 }
 
 export function getLineHeightDp({ fontScale }: WidgetMetrics): number {
-  return Math.ceil(TEXT_LINE_HEIGHT_DP * fontScale);
+  return Math.floor(TEXT_LINE_HEIGHT_DP * fontScale);
 }
 
 export function getBodyHeightDp({ heightDp }: WidgetMetrics): number {
@@ -47,7 +55,6 @@ export function calculateRowLayout(
       minRowHeightDp,
       MIN_TOUCH_SIZE,
     ),
-    canShowFooter: availableHeightDp >= minRowHeightDp,
   };
 }
 
