@@ -1,11 +1,52 @@
 import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 const APPLICATION_ID = 'app.tuckbox';
 const BRAND_BLACK = '#000000';
 const BRAND_GREEN = '#00DC5A';
+const BRAND_GREEN_ON_WHITE = '#007A33';
 const FACE_ID_PERMISSION_TEXT = 'Tuckbox uses Face ID to unlock your vault.';
 const CAMERA_PERMISSION_TEXT =
   'Tuckbox uses the camera to read a card, a statement or a book page. The photo is not kept.';
+
+// Android's minimum. It bounds how long the birthdays widget is a day behind after midnight.
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
+const WIDGET_RESIZE_OPTIONS = {
+  minWidth: '150dp',
+  minHeight: '110dp',
+  resizeMode: 'horizontal|vertical',
+} as const;
+
+const WIDGET_OPTIONS: WithAndroidWidgetsParams = {
+  fonts: [
+    './node_modules/@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf',
+    './node_modules/@expo-google-fonts/outfit/500Medium/Outfit_500Medium.ttf',
+    './node_modules/@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf',
+    './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+  ],
+  widgets: [
+    {
+      ...WIDGET_RESIZE_OPTIONS,
+      name: 'ChecklistWidget',
+      label: 'List',
+      description: 'See what’s left on a list and check items off.',
+      previewImage: './assets/images/widget-preview-list.png',
+      targetCellWidth: 4,
+      targetCellHeight: 4,
+      widgetFeatures: 'reconfigurable',
+    },
+    {
+      ...WIDGET_RESIZE_OPTIONS,
+      name: 'BirthdaysWidget',
+      label: 'Upcoming birthdays',
+      description: 'Count down to the next five birthdays.',
+      previewImage: './assets/images/widget-preview-birthdays.png',
+      targetCellWidth: 4,
+      targetCellHeight: 3,
+      updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+    },
+  ],
+};
 
 const config: ExpoConfig = {
   name: 'Tuckbox',
@@ -36,9 +77,13 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Native files are modified in reverse plugin order, so these see the libraries' changes.
+    ['./plugins/withAccentColor', { light: BRAND_GREEN_ON_WHITE, dark: BRAND_GREEN }],
+    './plugins/withoutPushEntitlement',
+    './plugins/withWidgetConfigurationActivity',
     'expo-background-task',
-    'expo-localization',
     'expo-sqlite',
+    'react-native-quick-crypto',
     [
       'expo-camera',
       {
@@ -52,6 +97,8 @@ const config: ExpoConfig = {
       'expo-contacts',
       { contactsPermission: 'Tuckbox reads names and birthdays so you can import them.' },
     ],
+    // The generated exp+tuckbox scheme would also be registered by release builds.
+    ['expo-dev-client', { addGeneratedScheme: false }],
     [
       'expo-image-picker',
       {
@@ -61,12 +108,15 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
+    // All text is English, so the layout is not mirrored for right-to-left locales.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_GREEN }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash.png', imageWidth: 200, backgroundColor: BRAND_BLACK },
     ],
+    ['react-native-android-widget', WIDGET_OPTIONS],
   ],
 };
 
