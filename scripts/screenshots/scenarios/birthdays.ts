@@ -4,7 +4,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'birthdays first use',
     dataSet: null,
-    async runSteps({ captureScreen, enterText, openTab, pressButton, pressControl, ...panel }) {
+    async runSteps({
+      captureScreen,
+      enterText,
+      openTab,
+      pressButton,
+      pressControl,
+      selectPanelOption,
+    }) {
       await openTab('Birthdays');
       await captureScreen('birthdays-empty');
       await pressButton('Add a birthday');
@@ -24,7 +31,10 @@ export const scenarios: Scenario[] = [
       await pressButton(/^Day/);
       await captureScreen('person-lunar-day-picker');
       await pressControl('radio', /^26/);
-      await panel.selectPanelOption('Notification permission', 'blocked');
+      await pressControl('switch', 'Born in a leap month');
+      await captureScreen('person-missing-leap-month');
+      await pressControl('switch', 'Born in a leap month');
+      await selectPanelOption('Notification permission', 'blocked');
       await pressButton('Save');
       await captureScreen('birthdays-notifications-off');
     },
@@ -104,7 +114,8 @@ export const scenarios: Scenario[] = [
       await pressPanelButton('Sample contacts');
       await pressPanelButton('Resume');
       await captureScreen('contacts-list');
-      await pressButton('Import 7 birthdays');
+      await pressButton('Select all');
+      await pressButton('Import 8 birthdays');
       await captureScreen('birthdays-imported');
       await pressButton('Import from contacts');
       await captureScreen('contacts-nothing-new');

@@ -22,6 +22,8 @@ const CALENDAR_OPTIONS = [
 
 // Fits "September". The fields wrap when the screen is too narrow for three.
 const MIN_FIELD_WIDTH = 104;
+// Both screen margins and both gaps.
+const ROW_SPACING = 2 * (SPACING.lg + SPACING.sm);
 
 interface BirthDateFieldsProps {
   form: PersonForm;
@@ -29,11 +31,14 @@ interface BirthDateFieldsProps {
 
 export function BirthDateFields({ form }: BirthDateFieldsProps): ReactNode {
   const formatters = useFormatters();
-  const { fontScale } = useWindowDimensions();
-  const { values, birthday, errorMessage, getFieldError, updateValues, setIsYearFocused } =
+  const { width, fontScale } = useWindowDimensions();
+  const { values, birthday, getFieldError, updateValues, setIsYearFocused } =
     useBirthDateField(form);
+  const isSingleRow = width - ROW_SPACING >= 3 * MIN_FIELD_WIDTH * fontScale;
+  const rowError = getFieldError('month') ?? getFieldError('day') ?? getFieldError('year');
+  const leapMonthError = getFieldError('leapMonth');
   const fieldProps = {
-    isErrorTextHidden: true,
+    isErrorTextHidden: isSingleRow,
     containerStyle: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale },
   };
   return (
@@ -75,14 +80,17 @@ export function BirthDateFields({ form }: BirthDateFieldsProps): ReactNode {
             onBlur={() => setIsYearFocused(false)}
           />
         </View>
-        {errorMessage && <FieldError message={errorMessage} />}
+        {isSingleRow && rowError && <FieldError message={rowError} />}
       </View>
       {values.calendar === 'lunar' && (
-        <ToggleField
-          label="Born in a leap month"
-          isOn={values.leapMonth}
-          onChange={(leapMonth) => updateValues({ leapMonth })}
-        />
+        <View>
+          <ToggleField
+            label="Born in a leap month"
+            isOn={values.leapMonth}
+            onChange={(leapMonth) => updateValues({ leapMonth })}
+          />
+          {leapMonthError && <FieldError message={leapMonthError} />}
+        </View>
       )}
       {birthday && <NextDatesCard birthday={birthday} />}
       <LunarConversion

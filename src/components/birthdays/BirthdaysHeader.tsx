@@ -41,6 +41,17 @@ export function BirthdaysHeader({
     ),
   );
 
+  // An open search could hide the people who are about to be added.
+  function openContactsImport(): void {
+    onChangeQuery(null);
+    navigation.navigate('ContactsImport');
+  }
+
+  function openNewPerson(): void {
+    onChangeQuery(null);
+    navigation.navigate('PersonEdit', {});
+  }
+
   return (
     <ScreenHeader
       title={
@@ -68,14 +79,9 @@ export function BirthdaysHeader({
             icon="people-outline"
             label="Import from contacts"
             variant="header"
-            onPress={() => navigation.navigate('ContactsImport')}
+            onPress={openContactsImport}
           />
-          <IconButton
-            icon="add"
-            label="New birthday"
-            variant="accent"
-            onPress={() => navigation.navigate('PersonEdit', {})}
-          />
+          <IconButton icon="add" label="New birthday" variant="accent" onPress={openNewPerson} />
         </View>
       }
     >

@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import { attemptUndoableWrite } from '@/components/ui/attemptAction';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { hideTaggedToast } from '@/components/ui/showToast';
 import type { PersonForm } from '@/hooks/birthdays/usePersonForm';
 
 import { GiftIdeaRow } from './GiftIdeaRow';
 import { NewGiftIdeaRow } from './NewGiftIdeaRow';
+
+const UNDO_TOAST_TAG = 'giftIdea';
 
 interface GiftIdeaFieldsProps {
   form: PersonForm;
@@ -20,12 +23,16 @@ export function GiftIdeaFields({ form }: GiftIdeaFieldsProps): ReactNode {
     name: 'giftIdeas',
   });
 
+  // The undo changes the form, so it ends with the form.
+  useEffect(() => () => hideTaggedToast(UNDO_TOAST_TAG), []);
+
   function deleteGiftIdea(index: number): void {
     const giftIdea = form.getValues(`giftIdeas.${index}`);
-    attemptUndoableWrite('Gift idea removed', () => {
+    const removeFromForm = (): (() => void) => {
       remove(index);
       return () => insert(index, giftIdea, { shouldFocus: false });
-    });
+    };
+    attemptUndoableWrite('Gift idea removed', removeFromForm, UNDO_TOAST_TAG);
   }
 
   return (

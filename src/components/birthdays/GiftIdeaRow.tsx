@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { Badge } from '@/components/ui/Badge';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { FieldOutline } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONT_SIZES, SPACING } from '@/constants/theme';
@@ -41,17 +42,19 @@ export function GiftIdeaRow({ form: { control }, index, onDelete }: GiftIdeaRowP
       }
     >
       {isEditing ? (
-        <AppTextInput
-          aria-label="Gift idea"
-          value={text.value}
-          autoFocus
-          multiline
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-          onChangeText={text.onChange}
-          onBlur={() => setIsEditing(false)}
-          style={styles.input}
-        />
+        <FieldOutline isFocused>
+          <AppTextInput
+            aria-label="Gift idea"
+            value={text.value}
+            autoFocus
+            multiline
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+            onChangeText={text.onChange}
+            onBlur={() => setIsEditing(false)}
+            style={styles.input}
+          />
+        </FieldOutline>
       ) : (
         <Touchable aria-label={`Edit ${text.value}`} onPress={() => setIsEditing(true)}>
           <AppText
@@ -68,7 +71,7 @@ export function GiftIdeaRow({ form: { control }, index, onDelete }: GiftIdeaRowP
 }
 
 const styles = StyleSheet.create({
-  input: { paddingHorizontal: 0, paddingVertical: SPACING.md, fontSize: FONT_SIZES.body },
+  input: { flex: 1, padding: SPACING.md, fontSize: FONT_SIZES.body },
   text: { paddingVertical: SPACING.sm },
   givenText: { textDecorationLine: 'line-through' },
 });

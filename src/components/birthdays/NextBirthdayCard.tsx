@@ -12,6 +12,8 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 import { formatDaysLeft } from '@/utils/birthdays/birthdayText';
 import type { UpcomingBirthday } from '@/utils/birthdays/getUpcomingBirthdays';
 
+import { LunarBadge } from './LunarBadge';
+
 interface NextBirthdayCardProps {
   birthday: UpcomingBirthday;
   isCompact: boolean;
@@ -52,9 +54,17 @@ export function NextBirthdayCard({ birthday, isCompact }: NextBirthdayCardProps)
             {daysLeftText}
           </AppText>
         </View>
-        <AppText variant="caption" color="textSecondaryOnHeader" numberOfLines={1}>
-          {subtitle}
-        </AppText>
+        <View style={styles.detailRow}>
+          <AppText
+            variant="caption"
+            color="textSecondaryOnHeader"
+            numberOfLines={1}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
+          <LunarBadge birthday={person} />
+        </View>
       </View>
     </Card>
   );
@@ -73,4 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
   compactDisc: { width: 44, height: 44 },
   text: { flex: 1 },
   sentence: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  subtitle: { flexShrink: 1 },
 }));

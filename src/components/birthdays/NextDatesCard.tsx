@@ -26,6 +26,7 @@ export function NextDatesCard({ birthday }: NextDatesCardProps): ReactNode {
     OCCURRENCE_COUNT,
   );
   if (!nextOccurrence) return null;
+  const nextDate = nextOccurrence.occurrenceDate;
   const laterDatesText = laterOccurrences
     .map(({ occurrenceDate }) => formatDate(occurrenceDate, 'monthDayYear'))
     .join(' and ');
@@ -37,7 +38,7 @@ export function NextDatesCard({ birthday }: NextDatesCardProps): ReactNode {
         <AppText font="semibold" color="textOnHeader">
           Next:{' '}
           <AppText font="semibold" color="accent">
-            {formatDate(nextOccurrence.occurrenceDate, 'weekdayMonthDayYear')}
+            {nextDate === currentDate ? 'Today' : formatDate(nextDate, 'weekdayMonthDayYear')}
           </AppText>
           {formatAgeSuffix(nextOccurrence)}
         </AppText>

@@ -50,13 +50,13 @@ export function PersonEditor({ person, onDeleted }: PersonEditorProps): ReactNod
 
   // The invalid field can be scrolled out of view, and a picker cannot take the focus.
   const submitForm = form.handleSubmit(savePerson, () =>
-    showToast({ outcome: 'error', message: 'Not saved yet. Check what’s marked in red.' }),
+    showToast({ outcome: 'error', message: 'Not saved. Check the marked fields.' }),
   );
 
   return (
     <Screen>
       <ScreenHeader
-        title={person?.name ?? 'New birthday'}
+        title={person?.name ?? 'New person'}
         onBack={navigation.goBack}
         actions={<Button label="Save" isCompact onPress={submitForm} />}
       />

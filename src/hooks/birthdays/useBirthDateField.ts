@@ -11,8 +11,7 @@ interface BirthDateField {
   values: BirthDateFormValues;
   /** Undefined until `values` are a possible date. */
   birthday: Birthday | undefined;
-  errorMessage: string | undefined;
-  /** Returns `errorMessage` when it concerns `fieldName`. */
+  /** At most one field has an error at a time. */
   getFieldError: (fieldName: keyof BirthDateFormValues) => string | undefined;
   updateValues: (changes: Partial<BirthDateFormValues>) => void;
   setIsYearFocused: (isFocused: boolean) => void;
@@ -30,7 +29,6 @@ export function useBirthDateField({ control }: PersonForm): BirthDateField {
   return {
     values,
     birthday: result.data,
-    errorMessage: issue?.message,
     getFieldError: (fieldName) => (issue?.path[0] === fieldName ? issue.message : undefined),
     updateValues: (changes) => field.onChange({ ...values, ...changes }),
     setIsYearFocused,

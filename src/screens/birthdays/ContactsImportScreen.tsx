@@ -18,7 +18,7 @@ export function ContactsImportScreen({ navigation }: ScreenProps<'ContactsImport
     <Banner
       icon="people"
       tint="violet"
-      message="Tuckbox sees only the contacts you shared with it."
+      message="Only the contacts you shared are shown."
       action={{
         label: 'Share more contacts',
         onPress: () => attemptDeviceAction(extendAccess, 'Couldn’t open your contacts.'),

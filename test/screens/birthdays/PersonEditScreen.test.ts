@@ -95,6 +95,14 @@ describe('the date', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('That month has only 30 days');
   });
 
+  test('is refused with a leap month that the birth year lacks', async () => {
+    await openSavedPerson(createLunarBirthday(8, 15, 1968));
+
+    await pressControl('switch', 'Born in a leap month');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('1968 has no leap month 8');
+  });
+
   test('shows no error while the year is being typed', async () => {
     await openSavedPerson();
     await runInApp(() => fireEvent(screen.getByLabelText('Year (optional)'), 'focus'));
