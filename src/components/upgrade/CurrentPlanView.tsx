@@ -9,7 +9,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { SPACING } from '@/constants/theme';
 import { PLAN_LABELS } from '@/constants/upgrade';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
