@@ -14,7 +14,7 @@ body * {
 }
 
 /* Without this, a touch on a drag handle scrolls the list. */
-[data-testid='drag-handle'] {
+[aria-label^='Reorder '] {
   touch-action: none !important;
   cursor: grab !important;
 }

@@ -12,14 +12,11 @@ async function openListWithItems(page, names) {
   return driver;
 }
 
-function getDragHandle({ getControl }, name) {
-  return getControl('checkbox', name).locator('..').getByTestId('drag-handle');
-}
-
-async function dragItem(driver, name, targetName) {
-  const { page } = driver;
-  const target = await getDragHandle(driver, targetName).boundingBox();
-  await getDragHandle(driver, name).hover();
+async function dragItem({ page, getControl }, name, targetName) {
+  // The list measures its rows in timers after each change.
+  await page.clock.runFor(300);
+  const target = await getControl('button', `Reorder ${targetName}`).boundingBox();
+  await getControl('button', `Reorder ${name}`).hover();
   await page.mouse.down();
   await page.clock.runFor(300);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 3, { steps: 20 });

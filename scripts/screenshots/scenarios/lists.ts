@@ -77,6 +77,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'lists drag',
+    dataSet: 'typical',
+    async runSteps({ captureScreen, getControl, page, pressButton }) {
+      await pressButton(/^Weekly/);
+      const target = await getControl('button', 'Reorder Bread').boundingBox();
+      await getControl('button', 'Reorder Birthday candles').hover();
+      await page.mouse.down();
+      if (target) await page.mouse.move(target.x, target.y + 15, { steps: 20 });
+      await captureScreen('lists-drag');
+    },
+  },
+  {
     name: 'lists failures',
     dataSet: null,
     async runSteps({

@@ -26,12 +26,16 @@ function hasParsedNumber(result: ItemTextResult): boolean {
   return items.length === 1 && items.some((item) => item.quantity !== 1 || item.unitPrice !== null);
 }
 
-/** Returns null unless the draft is empty or a plain name. */
-function getSuggestionQuery({ result, isNumberKept }: ItemDraft): string | null {
+/** Returns null when no suggestions apply. Tasks seldom repeat, so they need a typed query. */
+function getSuggestionQuery(
+  { result, isNumberKept }: ItemDraft,
+  listKind: List['kind'],
+): string | null {
   if (result.status !== 'parsed' || result.items.length > 1) return null;
   const [item] = result.items;
   if (isNumberKept || hasParsedNumber(result) || item?.isQuantityOutOfRange) return null;
-  return item?.name ?? '';
+  if (item) return item.name;
+  return listKind === 'shopping' ? '' : null;
 }
 
 /** The line under the entry field: matching suggestions, or else a preview of the draft. */
@@ -39,7 +43,7 @@ export function EntryFeedback({ list, draft, onSuggestionSelect }: EntryFeedback
   const { listItems } = useServices();
   // The subscription renders this component again, and so repeats the query, after each write.
   useStoreState(listItems.store, (cache) => cache);
-  const query = getSuggestionQuery(draft);
+  const query = getSuggestionQuery(draft, list.kind);
   const suggestions = query === null ? [] : listItems.getSuggestions(list, query);
 
   if (suggestions.length > 0) {
@@ -71,6 +75,6 @@ export function EntryFeedback({ list, draft, onSuggestionSelect }: EntryFeedback
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  preview: { flex: 1, paddingLeft: SPACING.xl, paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  preview: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -66,7 +66,8 @@ function ItemPreview({ item }: ItemPreviewProps): ReactNode {
         {unitPrice === null && quantity !== 1 && ` · ×${formatNumber(quantity)}`}
         {unitPrice !== null && (
           <>
-            {` · ${formatNumber(quantity)} × ${formatUnitPrice(unitPrice)} = `}
+            {' · '}
+            {quantity !== 1 && `${formatNumber(quantity)} × ${formatUnitPrice(unitPrice)} = `}
             <AppText variant="caption" font="semibold" color="accent">
               {formatCents(calculateLineTotalCents(quantity, unitPrice))}
             </AppText>
@@ -75,7 +76,7 @@ function ItemPreview({ item }: ItemPreviewProps): ReactNode {
       </AppText>
       {isQuantityOutOfRange && (
         <AppText aria-live="polite" variant="caption" color="warningOnHeader">
-          A quantity is more than 0 and at most {MAX_QUANTITY}.
+          Quantities go up to {MAX_QUANTITY}.
         </AppText>
       )}
       {note !== '' && (

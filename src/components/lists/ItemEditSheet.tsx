@@ -7,10 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/showToast';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useItemForm } from '@/hooks/lists/useItemForm';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { useServices } from '@/providers/ServicesContext';
+import type { ItemInput } from '@/schemas/listForms';
 import type { List, ListItem } from '@/schemas/lists';
 
 import { ItemAmountFields } from './ItemAmountFields';
@@ -32,11 +34,17 @@ export function ItemEditSheet({ list, item, onClose }: ItemEditSheetProps): Reac
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isShopping = list.kind === 'shopping';
 
-  const submitForm = form.handleSubmit((input) => {
+  function saveItem(input: ItemInput): void {
     if (!writeOnce(() => attemptWrite(() => listItems.updateItem(item, input)))) return;
     onClose();
     const hasNewReminder = input.reminderAt !== null && input.reminderAt !== item.reminderAt;
     if (hasNewReminder) void reminders.requestPermission();
+  }
+
+  const submitForm = form.handleSubmit(saveItem, (fieldErrors) => {
+    // Focus scrolls an invalid text field into view, but the reminder chips cannot take focus.
+    if (fieldErrors.reminderAt)
+      showToast({ outcome: 'error', message: 'That reminder time has passed.' });
   });
 
   function deleteItem(): void {

@@ -119,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   input: {
     flex: 1,
-    maxHeight: 96,
+    maxHeight: 112,
     paddingHorizontal: SPACING.lg,
     // iOS ignores paddingVertical on a multiline input.
     paddingTop: 13,

@@ -71,10 +71,10 @@ export const ItemRow = memo(function ItemRow({
         />
         {/* Screen readers use the move actions instead of this handle. */}
         <Touchable
-          aria-hidden
+          aria-label={`Reorder ${item.name}`}
           accessible={false}
+          importantForAccessibility="no-hide-descendants"
           tabIndex={-1}
-          testID="drag-handle"
           onPressIn={onDragStart}
           style={styles.handle}
         >

@@ -93,6 +93,6 @@ export function ItemSummaryButton({
 const styles = StyleSheet.create({
   button: { flex: 1, paddingVertical: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   checkedName: { textDecorationLine: 'line-through' },
 });

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastClearance } from '@/components/ui/toastClearance';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { List, ListItem } from '@/schemas/lists';
@@ -21,6 +22,8 @@ export function ListFooter({ list, items }: ListFooterProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
 
   function renderContent(): ReactNode {
     if (list.kind === 'shopping' && !list.isTemplate) {
@@ -43,7 +46,14 @@ export function ListFooter({ list, items }: ListFooterProps): ReactNode {
     paddingBottom: Math.max(insets.bottom + SPACING.sm, SPACING.xl),
   };
   return (
-    content && <View style={[styles.footer, !isKeyboardVisible && fullPadding]}>{content}</View>
+    content && (
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.footer, !isKeyboardVisible && fullPadding]}
+      >
+        {content}
+      </View>
+    )
   );
 }
 

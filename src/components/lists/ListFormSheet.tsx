@@ -21,8 +21,8 @@ const KIND_OPTIONS = [
 ] as const;
 
 const KIND_HINTS: Record<ListInput['kind'], string> = {
-  shopping: 'Reads quantities and prices, and adds them up.',
-  todo: 'Keeps each line as you type it, with no prices.',
+  shopping: 'Adds up the prices you type.',
+  todo: 'Keeps each line just as you type it.',
 };
 
 interface ListFormSheetProps {

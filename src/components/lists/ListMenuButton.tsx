@@ -54,7 +54,7 @@ export function ListMenuButton({ list, onDeleted }: ListMenuButtonProps): ReactN
           message={
             list.isTemplate
               ? 'Lists you made from this template stay.'
-              : 'Its items and reminders go with it.'
+              : 'All of its items and reminders will be deleted too.'
           }
           confirmLabel="Delete"
           isDestructive

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AdBanner } from '@/components/ads/AdBanner';
 import { ListCard } from '@/components/lists/ListCard';
@@ -23,9 +23,13 @@ import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
 import { formatExampleLine } from '@/utils/lists/formatExampleLine';
 
+// In a shorter window, the illustration pushes the create button out of view.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
+
 export function ListsScreen(): ReactNode {
   const navigation = useNavigation();
   const { lists } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
   const formatters = useFormatters();
   const currentDateTime = useCurrentDateTime();
   const allLists = useStoreState(lists.store, (state) => state);
@@ -65,7 +69,7 @@ export function ListsScreen(): ReactNode {
         }
         ListEmptyComponent={
           <EmptyState
-            illustration={<ListsIllustration />}
+            illustration={windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ListsIllustration />}
             title="No lists yet"
             message={`Type “${formatExampleLine(formatters)}” and watch the total add up as you shop.`}
             action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}

@@ -114,10 +114,13 @@ export function createListItemService({
       return addedItems;
     },
     updateItem({ id, listId }, changes) {
-      const updatedItem = listItemSchema.parse({ ...getItem({ id, listId }), ...changes });
+      const savedItem = getItem({ id, listId });
+      const updatedItem = listItemSchema.parse({ ...savedItem, ...changes });
+      const isHistoryChanged =
+        updatedItem.name !== savedItem.name || updatedItem.unitPrice !== savedItem.unitPrice;
       database.transaction(() => {
         database.update(listItemsTable).set(updatedItem).where(eq(listItemsTable.id, id)).run();
-        recordItemHistory(database, listId, [updatedItem]);
+        if (isHistoryChanged) recordItemHistory(database, listId, [updatedItem]);
       });
       publishItems(
         listId,

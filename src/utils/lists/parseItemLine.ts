@@ -14,7 +14,7 @@ import {
 import { splitItemName } from './splitItemName';
 
 export interface ParsedItem extends Pick<ListItem, 'name' | 'note' | 'quantity' | 'unitPrice'> {
-  /** True when a token such as "x1000" stayed in the name because of its value. */
+  /** True when a token such as "x1000" stayed in the name because it exceeds MAX_QUANTITY. */
   isQuantityOutOfRange: boolean;
 }
 
@@ -41,7 +41,8 @@ function extractQuantity(line: string, format: PriceFormat): QuantityResult {
   const quantities = tokens.map((token) => parseQuantity(token, format.decimalSeparator));
   const quantityIndex = quantities.findLastIndex(isValidQuantity);
   const remainingTokens = tokens.filter((_, index) => index !== quantityIndex);
-  const isQuantityOutOfRange = quantityIndex === -1 && quantities.some((value) => value !== null);
+  const isQuantityOutOfRange =
+    quantityIndex === -1 && quantities.some((value) => (value ?? 0) > MAX_QUANTITY);
   if (remainingTokens.every((token) => isExplicitPrice(token, format))) {
     return { quantity: 1, isQuantityOutOfRange, remainingTokens: tokens };
   }

@@ -42,6 +42,17 @@ test('an edited price replaces the suggested price', async () => {
   expect(listItems.getSuggestions(list, 'mi')).toMatchObject([{ unitPrice: 3.79 }]);
 });
 
+test('editing the note of an older item keeps the latest price', async () => {
+  const { listItems, readSavedItems, getSuggestions } = await createHistory(
+    { name: 'Milk', unitPrice: 3.29 },
+    { name: 'Milk', unitPrice: 3.49 },
+  );
+
+  listItems.updateItem(readSavedItems()[0]!, { note: 'Whole' });
+
+  expect(getSuggestions('mi')).toMatchObject([{ unitPrice: 3.49 }]);
+});
+
 test('a suggestion remains after its list is deleted', async () => {
   const { lists, list, getSuggestions } = await createHistory({ name: 'Milk' });
 
