@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.header,
+    overflow: 'hidden',
   },
   titleRow: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 
 import { CONTROL_HEIGHT, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useServices } from '@/providers/ServicesContext';
@@ -12,6 +13,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { hideToast, type ToastContent } from './showToast';
+import { toastClearanceStore } from './toastClearance';
 
 // Clears the tab bar's disc and the main button of a sheet.
 const BOTTOM_OFFSET = 92;
@@ -26,12 +28,14 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const footerHeight = useStore(toastClearanceStore);
+  const defaultOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+      bottomOffset={Math.max(defaultOffset, footerHeight + SPACING.sm)}
     />
   );
 }

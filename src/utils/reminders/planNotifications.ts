@@ -1,7 +1,7 @@
 import type { NotificationRequest } from '@/interfaces/NotificationScheduler';
 import type { Person } from '@/schemas/birthdays';
 import { planBirthdayNotifications } from '@/utils/birthdays/planBirthdayNotifications';
-import { createLocalDate } from '@/utils/calendarDate';
+import { parseLocalDateTime } from '@/utils/lists/localDateTime';
 import type { Formatters } from '@/utils/createFormatters';
 import { APP_URL, createListUrl } from '@/utils/deepLinks';
 
@@ -30,7 +30,7 @@ function createItemRequest({
     identifier: `item:${itemId}:${reminderAt}`,
     title: itemName,
     body: `From your list “${listTitle}”`,
-    triggerAtMs: createLocalDate(reminderAt.slice(0, 10), reminderAt.slice(11)).getTime(),
+    triggerAtMs: parseLocalDateTime(reminderAt).getTime(),
     url: createListUrl(listId),
   };
 }
