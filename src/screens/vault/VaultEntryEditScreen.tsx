@@ -1,95 +1,89 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { attemptWrite } from '@/components/ui/attemptAction';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { NotFoundView } from '@/components/ui/NotFoundView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { showToast } from '@/components/ui/showToast';
+import { DeleteEntryButton } from '@/components/vault/entry/DeleteEntryButton';
+import { BankFields } from '@/components/vault/form/BankFields';
+import { LoginFields } from '@/components/vault/form/LoginFields';
+import { NoteFields } from '@/components/vault/form/NoteFields';
 import { EMPTY_VAULT_ENTRIES } from '@/constants/emptyVaultEntries';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
-import { useStoreState } from '@/hooks/useStoreState';
+import { useVaultEntry } from '@/hooks/vault/useVaultEntry';
+import { useVaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/ServicesContext';
-import { type VaultEntryInput, vaultEntryInputSchema } from '@/schemas/vault';
+import type { VaultEntryInput } from '@/schemas/vault';
+
+const FORMS = {
+  bank: { shortNoun: 'account', Fields: BankFields },
+  login: { shortNoun: 'login', Fields: LoginFields },
+  note: { shortNoun: 'note', Fields: NoteFields },
+};
 
 export function VaultEntryEditScreen({
   route,
   navigation,
 }: ScreenProps<'VaultEntryEdit'>): ReactNode {
   const { entryId, entryType } = route.params;
+  const { shortNoun, Fields } = FORMS[entryType];
   const { vault } = useServices();
-  const entry = useStoreState(vault.store, ({ entries }) =>
-    entries.find(({ id }) => id === entryId),
+  const entry = useVaultEntry(entryId);
+  const { form, hasUnsavedChanges, isResumed, closeDraft } = useVaultEntryForm(
+    entryId ?? null,
+    entry ?? EMPTY_VAULT_ENTRIES[entryType],
   );
-  const form = useForm<VaultEntryInput, unknown, VaultEntryInput>({
-    resolver: zodResolver(vaultEntryInputSchema),
-    defaultValues: entry ?? EMPTY_VAULT_ENTRIES[entryType],
-  });
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
+  const leaveGuard = useLeaveGuard(hasUnsavedChanges);
   const writeOnce = useSingleWrite();
 
   function saveEntry(input: VaultEntryInput): void {
-    if (entry) vault.updateEntry(entry.id, input);
-    else vault.addEntries([input]);
+    if (entry) return vault.updateEntry(entry.id, input);
+    // The passphrase offer follows the first entry, and a toast would cover its buttons.
+    const isFirstEntry = vault.store.getState().entries.length === 0;
+    vault.addEntries([input]);
+    if (!isFirstEntry) showToast({ message: 'Saved to your vault' });
   }
 
   const submitForm = form.handleSubmit((input) => {
-    if (writeOnce(() => attemptWrite(() => saveEntry(input)))) leaveGuard.leaveScreen();
+    if (!writeOnce(() => attemptWrite(() => saveEntry(input)))) return;
+    closeDraft();
+    leaveGuard.leaveScreen();
   });
 
+  function discardChanges(): void {
+    closeDraft();
+    leaveGuard.confirmLeave();
+  }
+
+  function leaveDeletedEntry(): void {
+    const isAboveEntryScreen = navigation.getState().routes.at(-2)?.name === 'VaultEntry';
+    closeDraft();
+    leaveGuard.leaveScreen(() => navigation.pop(isAboveEntryScreen ? 2 : 1));
+  }
+
+  // A draft whose entry no longer exists is saved as a new entry.
+  if (entryId && !entry && !isResumed) return <NotFoundView subject="Entry" />;
   return (
     <Screen>
       <ScreenHeader
-        title={entry ? 'Edit entry' : 'New entry'}
+        title={`${entry ? 'Edit' : 'New'} ${shortNoun}`}
         onBack={navigation.goBack}
         actions={<Button label="Save" isCompact onPress={submitForm} />}
       />
       <ScreenScrollView>
-        <FormTextField form={form} name="title" label="Title" />
-        {entryType === 'login' ? (
-          <>
-            <FormTextField
-              form={form}
-              name="website"
-              nextName="username"
-              label="Website"
-              autoCapitalize="none"
-            />
-            <FormTextField
-              form={form}
-              name="username"
-              nextName="password"
-              label="Username"
-              autoCapitalize="none"
-            />
-            <FormTextField form={form} name="password" label="Password" isSecret />
-          </>
-        ) : (
-          <>
-            <FormTextField form={form} name="bankName" nextName="holder" label="Bank name" />
-            <FormTextField form={form} name="holder" nextName="accountNumber" label="Holder" />
-            <FormTextField
-              form={form}
-              name="accountNumber"
-              nextName="cardNumber"
-              label="Account number"
-              isSecret
-            />
-            <FormTextField form={form} name="cardNumber" label="Card number" isSecret />
-          </>
-        )}
-        <FormTextField form={form} name="notes" label="Notes" multiline />
+        {isResumed && <Banner icon="pencil" message="Your unsaved changes were kept." />}
+        <Fields form={form} shouldFocusTitle={!entry && !isResumed} />
+        {entry && <DeleteEntryButton entry={entry} onDeleted={leaveDeletedEntry} />}
       </ScreenScrollView>
       {leaveGuard.isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
+        <DiscardChangesDialog onDiscard={discardChanges} onCancel={leaveGuard.cancelLeave} />
       )}
     </Screen>
   );

@@ -1,0 +1,6 @@
+import type { VaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
+
+export interface EntryFieldsProps {
+  form: VaultEntryForm;
+  shouldFocusTitle: boolean;
+}
