@@ -13,6 +13,8 @@ import { QuoteEditScreen } from '@/screens/notes/QuoteEditScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { PassphraseScreen } from '@/screens/vault/PassphraseScreen';
 import { VaultEntryEditScreen } from '@/screens/vault/VaultEntryEditScreen';
+import { VaultEntryScreen } from '@/screens/vault/VaultEntryScreen';
+import { VaultHealthScreen } from '@/screens/vault/VaultHealthScreen';
 import { VaultImportScreen } from '@/screens/vault/VaultImportScreen';
 import { WidgetListScreen } from '@/screens/widgets/WidgetListScreen';
 
@@ -58,6 +60,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="ContactsImport" component={ContactsImportScreen} />
       <Stack.Group screenLayout={renderVaultGate}>
+        <Stack.Screen name="VaultEntry" component={VaultEntryScreen} />
+        <Stack.Screen name="VaultHealth" component={VaultHealthScreen} />
         <Stack.Screen name="VaultEntryEdit" component={VaultEntryEditScreen} />
         <Stack.Screen name="VaultImport" component={VaultImportScreen} />
         <Stack.Screen name="Passphrase" component={PassphraseScreen} />

@@ -13,7 +13,7 @@ export function flushEffects(durationMs = 0) {
 }
 
 export function pressControl(role: string, name: string | RegExp) {
-  return runInApp(() => fireEvent.press(screen.getByRole(role, { name })));
+  return runInApp(() => void fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export function pressButton(name: string | RegExp) {

@@ -6,7 +6,7 @@ import { FONT_FAMILIES, FONT_SIZES, SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Field, FieldOutline, type FieldProps } from './Field';
-import { IconButton } from './IconButton';
+import { RevealButton } from './RevealButton';
 
 // Keeps a secret out of the keyboard's dictionary and the system's autofill store.
 const SECRET_INPUT_PROPS: TextInputProps = {
@@ -82,11 +82,7 @@ export function TextField({
           ]}
         />
         {isSecret && (
-          <IconButton
-            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            label={`${isRevealed ? 'Hide' : 'Show'} ${label}`}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
+          <RevealButton fieldLabel={label} isRevealed={isRevealed} onChange={setIsRevealed} />
         )}
         {trailing}
       </FieldOutline>

@@ -1,22 +1,9 @@
 import { EMPTY_VAULT_ENTRIES } from '@/constants/emptyVaultEntries';
 import type { VaultEntryInput } from '@/schemas/vault';
+import { normalizeCardExpiry } from '@/utils/vault/cardExpiry';
 
 const BANK_NOTE_PATTERN = /^NoteType:(Bank Account|Credit Card)\n/;
 const NOTES_LABEL = '\nNotes:';
-const MONTH_PREFIXES = [
-  'jan',
-  'feb',
-  'mar',
-  'apr',
-  'may',
-  'jun',
-  'jul',
-  'aug',
-  'sep',
-  'oct',
-  'nov',
-  'dec',
-];
 
 const BANK_FIELDS_BY_LABEL = new Map(
   Object.entries({
@@ -30,13 +17,6 @@ const BANK_FIELDS_BY_LABEL = new Map(
     Pin: 'pin',
   } as const),
 );
-
-/** Converts "January,2025" to "01/25". Other text is returned unchanged. */
-function convertExpiry(text: string): string {
-  const [, monthName = '', year] = /^([a-z]+),\d\d(\d\d)$/i.exec(text) ?? [];
-  const month = MONTH_PREFIXES.indexOf(monthName.slice(0, 3).toLowerCase()) + 1;
-  return month > 0 ? `${String(month).padStart(2, '0')}/${year}` : text;
-}
 
 /** LastPass stores bank accounts and cards as notes with one "Label:value" line for each field. */
 export function convertLastPassNote(noteText: string): VaultEntryInput | null {
@@ -55,5 +35,5 @@ export function convertLastPassNote(noteText: string): VaultEntryInput | null {
     else otherLines.push(line.replace(':', ': '));
   }
   const notes = [freeTextParts.join(NOTES_LABEL), ...otherLines].filter(Boolean).join('\n');
-  return { ...entry, expiry: convertExpiry(entry.expiry), notes };
+  return { ...entry, expiry: normalizeCardExpiry(entry.expiry), notes };
 }
