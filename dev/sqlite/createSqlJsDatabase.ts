@@ -22,6 +22,19 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, bytes?: Uint8Array): Sql
   const store = createStore(() => ({ isDiskFull: false, isOpenFailing: false }));
   const writeListeners = new Set<(sqlText: string) => void>();
 
+  let latestStatement: { sqlText: string; statement: Statement } | null = null;
+
+  // Drizzle never finalises a statement, and sql.js does not free one on garbage collection.
+  // Keeping only the latest compiles a statement once for a loop, as expo-sqlite does.
+  function getStatement(sqlText: string): Statement {
+    if (latestStatement?.sqlText !== sqlText) {
+      const statement = connection.prepare(sqlText);
+      latestStatement?.statement.free();
+      latestStatement = { sqlText, statement };
+    }
+    return latestStatement.statement;
+  }
+
   function executeStatement<Row>(
     sqlText: string,
     parameters: SqlValue[],
@@ -31,8 +44,9 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, bytes?: Uint8Array): Sql
       if (store.getState().isDiskFull) throw new Error('database or disk is full');
       for (const listener of writeListeners) listener(sqlText);
     }
-    const statement = connection.prepare(sqlText, parameters);
+    const statement = getStatement(sqlText);
     try {
+      statement.bind(parameters);
       const rows: Row[] = [];
       while (statement.step()) rows.push(readRow(statement));
       return {
@@ -41,7 +55,7 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, bytes?: Uint8Array): Sql
         getFirstSync: () => rows[0] ?? null,
       };
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
@@ -64,7 +78,8 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, bytes?: Uint8Array): Sql
     },
     exportBytes() {
       const exportedBytes = connection.export();
-      // export() reopens the connection, which resets its pragmas.
+      // export() reopens the connection, which frees its statements and resets its pragmas.
+      latestStatement = null;
       configureConnection(database);
       return exportedBytes;
     },

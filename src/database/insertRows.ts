@@ -1,20 +1,23 @@
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, type Placeholder, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './Database';
 
-// SQLite binds at most 32,766 parameters to one statement.
-const ROWS_PER_STATEMENT = 500;
+function createPlaceholders(table: SQLiteTable): Record<string, Placeholder> {
+  return Object.fromEntries(
+    Object.keys(getTableColumns(table)).map((name) => [name, sql.placeholder(name)]),
+  );
+}
 
-/** Inserts any number of `rows`, including zero. The caller supplies the transaction. */
+/**
+ * Inserts `rows` through one prepared statement, which is several times faster than Drizzle's
+ * multi-row SQL builder. The caller supplies the transaction.
+ */
 export function insertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
-  rows: readonly SQLiteInsertValue<Table>[],
+  rows: readonly Table['$inferSelect'][],
 ): void {
-  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
-    database
-      .insert(table)
-      .values(rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT))
-      .run();
-  }
+  const statement = database.insert<SQLiteTable>(table).values(createPlaceholders(table)).prepare();
+  for (const row of rows) statement.run(row);
 }
