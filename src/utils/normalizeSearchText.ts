@@ -22,9 +22,12 @@ const FOLDED_CHARACTERS: Record<string, string> = {
 
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Folds case, accents, full-width forms, curly quotes and dashes. */
 export function normalizeSearchText(text: string): string {
+  // Most names are ASCII, which needs only one of the four passes below.
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,14 +1,11 @@
-import type { Person } from '@/schemas/birthdays';
 import type { List } from '@/schemas/lists';
-import { createCalendarDate } from '@/utils/calendarDate';
+import { formatBirthday } from '@/utils/birthdays/birthdayText';
 import type { Formatters } from '@/utils/createFormatters';
 import { joinDetails } from '@/utils/joinDetails';
 import { getMemoDisplayText } from '@/utils/notes/memoText';
 import { formatPage } from '@/utils/notes/pages';
 
 import type { SearchResult } from './findSearchResults';
-
-const REFERENCE_LEAP_YEAR = 2000;
 
 interface SearchResultText {
   title: string;
@@ -18,11 +15,6 @@ interface SearchResultText {
 function formatListKind({ isTemplate, kind }: List): string {
   if (isTemplate) return 'Template';
   return kind === 'shopping' ? 'Shopping list' : 'To-do list';
-}
-
-function formatBirthday({ calendar, month, day }: Person, { formatDate }: Formatters): string {
-  if (calendar === 'lunar') return `Lunar birthday · ${month}/${day}`;
-  return `Birthday · ${formatDate(createCalendarDate(REFERENCE_LEAP_YEAR, month, day), 'monthDay')}`;
 }
 
 export function getSearchResultText(

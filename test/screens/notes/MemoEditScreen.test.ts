@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@test/support/createTestDevice';
+import { getTexts } from '@test/support/getTexts';
+import { renderNotes } from '@test/support/renderNotes';
 import { enterText, flushEffects, pressButton, runInApp } from '@test/support/userActions';
-
-import { getTexts, renderNotes } from './renderNotes';
 
 async function openNewMemo() {
   const services = await renderNotes();

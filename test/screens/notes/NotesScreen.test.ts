@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getTexts } from '@test/support/getTexts';
+import { renderNotes, renderQuotes } from '@test/support/renderNotes';
 import { enterText, pressButton, pressControl, runInApp } from '@test/support/userActions';
-
-import { getTexts, renderNotes, renderQuotes } from './renderNotes';
 
 const SEARCH_LABEL = 'Search memos and quotes';
 const WALDEN_QUOTE = { text: 'Simplify.', book: 'Walden', author: 'Thoreau', page: '89' };

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getTexts } from '@test/support/getTexts';
+import { renderQuotes } from '@test/support/renderNotes';
 import { enterText, pressButton, pressControl, runInApp } from '@test/support/userActions';
-
-import { getTexts, renderQuotes } from './renderNotes';
 
 const QUOTES = [
   { text: 'Simplify.', book: 'Walden', author: 'Henry David Thoreau', page: '89' },
