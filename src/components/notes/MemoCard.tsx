@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo as memoizeComponent, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Excerpt } from '@/components/search/Excerpt';
 import { AppText } from '@/components/ui/AppText';
@@ -31,12 +31,14 @@ export const MemoCard = memoizeComponent(function MemoCard({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { title, body } = getMemoDisplayText(memo);
+
+  function openMemo(): void {
+    Keyboard.dismiss();
+    navigation.navigate('MemoEdit', { memoId: memo.id });
+  }
+
   return (
-    <Card
-      onPress={() => navigation.navigate('MemoEdit', { memoId: memo.id })}
-      onLongPress={() => onOpenMenu(memo)}
-      style={styles.card}
-    >
+    <Card onPress={openMemo} onLongPress={() => onOpenMenu(memo)} style={styles.card}>
       <View style={styles.titleRow}>
         <AppText variant="rowTitle" numberOfLines={LINE_COUNT} style={styles.title}>
           <Excerpt text={title} query={query} lineCount={LINE_COUNT} />

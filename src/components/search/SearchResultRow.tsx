@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -20,10 +21,11 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({ result, query }: SearchResultRowProps): ReactNode {
   const navigation = useNavigation();
-  const { title, subtitle } = getSearchResultText(result, useFormatters());
+  const { title, context, body } = getSearchResultText(result, useFormatters());
 
   function openResult(): void {
     const { kind, record } = result;
+    Keyboard.dismiss();
     switch (kind) {
       case 'list':
         return navigation.navigate('ListDetail', { listId: record.id });
@@ -44,7 +46,13 @@ export function SearchResultRow({ result, query }: SearchResultRowProps): ReactN
     <Row
       title={<Excerpt text={title} query={query} lineCount={ROW_LINE_COUNT} />}
       subtitle={
-        subtitle !== '' && <Excerpt text={subtitle} query={query} lineCount={ROW_LINE_COUNT} />
+        (context || body) && (
+          <>
+            {context}
+            {context && body && ' · '}
+            {body && <Excerpt text={body} query={query} lineCount={ROW_LINE_COUNT} />}
+          </>
+        )
       }
       leading={renderResultIcon(result)}
       trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}

@@ -9,7 +9,9 @@ import type { SearchResult } from './findSearchResults';
 
 interface SearchResultText {
   title: string;
-  subtitle: string;
+  /** Identifies the record. Unlike `title` and `body`, it is not searched. */
+  context?: string;
+  body?: string;
 }
 
 function formatListKind({ isTemplate, kind }: List): string {
@@ -23,29 +25,25 @@ export function getSearchResultText(
 ): SearchResultText {
   switch (kind) {
     case 'list':
-      return { title: record.title, subtitle: formatListKind(record) };
+      return { title: record.title, context: formatListKind(record) };
     case 'item': {
       const { title, isTemplate } = record.list;
-      return {
-        title: record.name,
-        subtitle: joinDetails([isTemplate ? `${title} (template)` : title, record.note]),
-      };
+      const context = isTemplate ? `${title} (template)` : title;
+      return { title: record.name, context, body: record.note };
     }
     case 'person':
-      return { title: record.name, subtitle: formatBirthday(record, formatters) };
+      return { title: record.name, context: formatBirthday(record, formatters) };
     case 'giftIdea':
       return {
         title: record.text,
-        subtitle: `${record.given ? 'Given to' : 'For'} ${record.person.name}`,
+        context: `${record.given ? 'Given to' : 'For'} ${record.person.name}`,
       };
-    case 'memo': {
-      const { title, body } = getMemoDisplayText(record);
-      return { title, subtitle: body };
-    }
+    case 'memo':
+      return getMemoDisplayText(record);
     case 'quote':
       return {
         title: record.text,
-        subtitle: joinDetails([record.book, record.author, formatPage(record.page)]),
+        body: joinDetails([record.book, record.author, formatPage(record.page)]),
       };
   }
 }

@@ -173,8 +173,8 @@ describe('search', () => {
 
 describe('with 5,000 notes', () => {
   const notes = {
-    memos: Array.from({ length: 2500 }, (_, index) => ({ title: `Note ${index}` })),
-    quotes: Array.from({ length: 2500 }, (_, index) => ({ text: `Note ${index}` })),
+    memos: Array.from({ length: 2500 }, (_, index) => ({ title: `Café ${index}` })),
+    quotes: Array.from({ length: 2500 }, (_, index) => ({ text: `Café ${index}` })),
   };
 
   test.each(['Memos', 'Quotes'])('%s renders only the first rows', async (segment) => {
@@ -182,18 +182,18 @@ describe('with 5,000 notes', () => {
 
     await pressControl('radio', segment);
 
-    expect(getTexts(/^Note \d/)).toHaveLength(10);
+    expect(getTexts(/^Café \d/)).toHaveLength(10);
   });
 
   test('a further keystroke normalises only the query', async () => {
     await renderNotes(notes);
-    await searchNotes('not');
+    await searchNotes('caf');
     const normalize = jest.spyOn(String.prototype, 'normalize');
 
-    await enterText(SEARCH_LABEL, 'note');
+    await enterText(SEARCH_LABEL, 'café');
 
     const normalizedTexts = new Set(normalize.mock.contexts.map(String));
     normalize.mockRestore();
-    expect(normalizedTexts).toEqual(new Set(['note']));
+    expect(normalizedTexts).toEqual(new Set(['café']));
   });
 });
