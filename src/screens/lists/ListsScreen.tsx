@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AdBanner } from '@/components/ads/AdBanner';
+import { BackupAlert } from '@/components/backup/BackupAlert';
 import { ListCard } from '@/components/lists/ListCard';
 import { ListFormSheet } from '@/components/lists/ListFormSheet';
 import { ListsHeadline } from '@/components/lists/ListsHeadline';
@@ -63,7 +64,13 @@ export function ListsScreen(): ReactNode {
         data={activeLists}
         renderItem={({ item }) => <ListCard list={item} currentDateTime={currentDateTime} />}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={activeLists.length > 0 ? <SectionTitle title="Your lists" /> : null}
+        ListHeaderComponentStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            <BackupAlert />
+            {activeLists.length > 0 && <SectionTitle title="Your lists" />}
+          </>
+        }
         ListFooterComponent={
           templates.length > 0 ? <TemplateCarousel templates={templates} /> : null
         }
