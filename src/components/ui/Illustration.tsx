@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { type TintName, TINTS } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeProvider';
+
+// Below this window height, the full-size drawing pushes an empty state's button off screen.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface IllustrationProps {
   tint?: TintName;
@@ -14,9 +17,10 @@ interface IllustrationProps {
 /** The tinted disc behind each empty-state drawing. */
 export function Illustration({ tint = 'green', children }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
+  const size = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 120 : 180;
   return (
     <View aria-hidden>
-      <Svg width={180} height={180} viewBox="0 0 180 180">
+      <Svg width={size} height={size} viewBox="0 0 180 180">
         <Circle cx={90} cy={90} r={84} fill={colors[TINTS[tint].background]} />
         {children}
       </Svg>
