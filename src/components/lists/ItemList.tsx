@@ -1,9 +1,6 @@
-import { type ReactNode, type Ref, useCallback, useState } from 'react';
+import { type ReactNode, type Ref, useCallback } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import DraggableFlatList, {
-  type DragEndParams,
-  type RenderItemParams,
-} from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { ReminderStatusBanner } from '@/components/reminders/ReminderStatusBanner';
@@ -11,6 +8,7 @@ import { attemptWrite } from '@/components/ui/attemptAction';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
 import { useCurrentDateTime } from '@/hooks/lists/useCurrentDateTime';
+import { useRowDrag } from '@/hooks/lists/useRowDrag';
 import { useServices } from '@/providers/ServicesContext';
 import type { List, ListItem } from '@/schemas/lists';
 import { formatCount } from '@/utils/formatCount';
@@ -20,8 +18,6 @@ import { getActiveReminderTimes } from '@/utils/lists/itemReminders';
 import { ItemListEmptyState } from './ItemListEmptyState';
 import { ItemRow } from './ItemRow';
 
-// Without a threshold, the list's pan gesture captures scrolling and the back swipe.
-const DRAG_ACTIVATION_DISTANCE = 12;
 const WINDOW_SIZE_IN_SCREENS = 5;
 
 interface ItemListProps {
@@ -40,9 +36,8 @@ export function ItemList({
   onEditItem,
   onContentSizeChange,
 }: ItemListProps): ReactNode {
-  const { lists, listItems, adapters } = useServices();
+  const { lists, listItems } = useServices();
   const currentDateTime = useCurrentDateTime();
-  const [failedDragCount, setFailedDragCount] = useState(0);
   const visibleItems = getVisibleItems(list, items);
   const hiddenCount = items.length - visibleItems.length;
   const firstItemId = visibleItems[0]?.id;
@@ -80,11 +75,10 @@ export function ItemList({
     [list, currentDateTime, firstItemId, lastItemId, onEditItem, moveItemBy],
   );
 
-  function saveDrag({ from, to }: DragEndParams<ListItem>): void {
-    const item = visibleItems[from];
-    if (item && from !== to && !moveItemBy(item, to - from))
-      setFailedDragCount(failedDragCount + 1);
-  }
+  const { listKey, dragProps } = useRowDrag((sourceIndex, targetIndex) => {
+    const item = visibleItems[sourceIndex];
+    return item !== undefined && moveItemBy(item, targetIndex - sourceIndex);
+  });
 
   const showCheckedAction = {
     label: `Show ${formatCount(hiddenCount, 'checked item')}`,
@@ -101,8 +95,7 @@ export function ItemList({
   }
   return (
     <DraggableFlatList
-      // The library leaves a row where it was dropped until the data changes. A remount resets it.
-      key={failedDragCount}
+      key={listKey}
       ref={listRef}
       testID="item-list"
       data={visibleItems}
@@ -119,12 +112,10 @@ export function ItemList({
         hiddenCount > 0 ? <Button {...showCheckedAction} variant="link" /> : null
       }
       windowSize={WINDOW_SIZE_IN_SCREENS}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onContentSizeChange={onContentSizeChange}
-      onDragBegin={adapters.haptics.playImpact}
-      onDragEnd={saveDrag}
+      {...dragProps}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={styles.content}

@@ -10,6 +10,7 @@ import { formatCount } from '@/utils/formatCount';
 import { calculateProgress } from '@/utils/lists/calculateProgress';
 import { calculateTotals } from '@/utils/lists/calculateTotals';
 import { getBudgetStatus } from '@/utils/lists/getBudgetStatus';
+import { formatProgress } from '@/utils/lists/summarizeList';
 
 interface ShoppingTotalsProps {
   items: ListItem[];
@@ -45,14 +46,12 @@ export function ShoppingTotals({ items, budgetCents, isCompact }: ShoppingTotals
         trackColor="headerTrack"
       />
       <View style={styles.totals}>
-        {budget && (
-          <AppText
-            variant="caption"
-            color={budget.isExceeded ? 'dangerOnHeader' : 'textSecondaryOnHeader'}
-          >
-            {budget.message}
-          </AppText>
-        )}
+        <AppText
+          variant="caption"
+          color={budget?.isExceeded ? 'dangerOnHeader' : 'textSecondaryOnHeader'}
+        >
+          {budget?.message ?? formatProgress(items)}
+        </AppText>
         {unpricedCount > 0 && (
           <AppText variant="caption" color="textSecondaryOnHeader">
             {formatCount(unpricedCount, 'item has', 'items have')} no price

@@ -13,7 +13,7 @@ interface ListSummary {
   isOverdue: boolean;
 }
 
-function formatProgress(items: ListItem[]): string {
+export function formatProgress(items: ListItem[]): string {
   if (items.length === 0) return 'No items yet';
   const uncheckedCount = items.length - calculateProgress(items).checkedCount;
   return uncheckedCount === 0 ? 'All done' : `${uncheckedCount} of ${items.length} left`;
