@@ -12,6 +12,7 @@ import { connectBrowserEvents } from './connectBrowserEvents';
 import { getBrowserLocale } from './getBrowserLocale';
 import { createBrowserScanAdapters } from './scan/createBrowserScanAdapters';
 import { areVendorFakesEnabled } from './vendorFakes';
+import { prioritizeDragGesture } from './prioritizeDragGesture';
 import './phoneFrame.css';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
@@ -27,6 +28,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   persistStore('sqlite', sqlite.store);
   await connectBackupFakes(fakes);
   connectBrowserEvents(fakes);
+  prioritizeDragGesture();
   return {
     adapters: {
       ...fakes,
