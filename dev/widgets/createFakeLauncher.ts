@@ -37,8 +37,8 @@ export function createFakeLauncher(
   }
 
   // The handler uses the size and renderWidget only when the services fail to load.
-  function runTask({ id }: LauncherWidget, event: WidgetEvent): Promise<void> {
-    const widgetInfo = { widgetId: Number(id), width: 0, height: 0 };
+  function runTask({ name, id }: LauncherWidget, event: WidgetEvent): Promise<void> {
+    const widgetInfo = { widgetName: name, widgetId: Number(id), width: 0, height: 0 };
     return handleWidgetTask(loadServices, { ...event, widgetInfo, renderWidget: () => undefined });
   }
 

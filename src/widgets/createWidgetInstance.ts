@@ -3,9 +3,13 @@ import type { WidgetInfo } from 'react-native-android-widget';
 
 import type { WidgetInstance } from '@/interfaces/WidgetHost';
 
-export type WidgetBounds = Pick<WidgetInfo, 'widgetId' | 'width' | 'height'>;
+export type NativeWidgetInfo = Omit<WidgetInfo, 'screenInfo'>;
 
-export function createWidgetInstance({ widgetId, width, height }: WidgetBounds): WidgetInstance {
+export function createWidgetInstance({
+  widgetId,
+  width,
+  height,
+}: NativeWidgetInfo): WidgetInstance {
   return {
     id: String(widgetId),
     metrics: { widthDp: width, heightDp: height, fontScale: PixelRatio.getFontScale() },

@@ -4,10 +4,10 @@ import type { ServicesLoader } from '@/services/createServicesLoader';
 
 import { CHECK_ITEM_ACTION } from './clickActions';
 import { createWidgetElements } from './createWidgetElements';
-import { createWidgetInstance, type WidgetBounds } from './createWidgetInstance';
+import { createWidgetInstance, type NativeWidgetInfo } from './createWidgetInstance';
 
 export interface WidgetTask extends Omit<WidgetTaskHandlerProps, 'widgetInfo'> {
-  widgetInfo: WidgetBounds;
+  widgetInfo: NativeWidgetInfo;
 }
 
 /**
@@ -36,5 +36,6 @@ export async function handleWidgetTask(
   if (clickAction === CHECK_ITEM_ACTION) {
     widgets.checkItem(instance.id, String(clickActionData?.itemId));
   }
-  await Promise.all([widgets.redrawWidget(instance.id), reminders.syncNotifications()]);
+  await widgets.redrawWidget(widgetInfo.widgetName, instance.id);
+  await reminders.syncNotifications();
 }

@@ -30,8 +30,8 @@ export interface WidgetService {
   deleteSelection: (widgetId: string) => void;
   /** Idempotent. A write failure is shown in widget `widgetId` at its next update. */
   checkItem: (widgetId: string, itemId: string) => void;
-  /** Draws `widgetId`, and each other widget whose content has changed. Never rejects. */
-  redrawWidget: (widgetId: string) => Promise<void>;
+  /** Draws `widgetId` even if its content is unchanged. Never rejects. */
+  redrawWidget: (widgetName: string, widgetId: string) => Promise<void>;
 }
 
 /** Updates the widgets on creation, on resume and after each change to the data that they show. */
@@ -97,10 +97,9 @@ export function createWidgetService(
         failedSaveWidgetIds.add(widgetId);
       }
     },
-    redrawWidget(widgetId) {
-      checklistUpdater.invalidateInstance(widgetId);
-      birthdaysUpdater.invalidateInstance(widgetId);
-      return updateWidgets();
+    redrawWidget(widgetName, widgetId) {
+      const updater = widgetName === 'BirthdaysWidget' ? birthdaysUpdater : checklistUpdater;
+      return updater.redrawInstance(widgetId);
     },
   };
 }

@@ -8,8 +8,8 @@ import { createFormatters, type Formatters } from '@/utils/createFormatters';
 interface WidgetUpdater {
   /** Draws each instance whose snapshot has changed. Never rejects. */
   updateInstances: () => Promise<void>;
-  /** Makes the next update draw `widgetId` even if its snapshot is unchanged. */
-  invalidateInstance: (widgetId: string) => void;
+  /** As `updateInstances`, but draws `widgetId` even if its snapshot is unchanged. */
+  redrawInstance: (widgetId: string) => Promise<void>;
 }
 
 export function createWidgetUpdater(
@@ -30,17 +30,22 @@ export function createWidgetUpdater(
     drawnJsonByWidgetId.set(instance.id, snapshotJson);
   }
 
-  return {
-    updateInstances: createCoalescedTask(async () => {
-      try {
-        for (const instance of await widgetHost.getInstances(widgetName)) {
-          await updateInstance(instance);
-        }
-      } catch {
-        // The write that triggered this update is committed. The next update draws every instance.
-        drawnJsonByWidgetId.clear();
+  const updateInstances = createCoalescedTask(async () => {
+    try {
+      for (const instance of await widgetHost.getInstances(widgetName)) {
+        await updateInstance(instance);
       }
-    }),
-    invalidateInstance: (widgetId) => void drawnJsonByWidgetId.delete(widgetId),
+    } catch {
+      // The write that triggered this update is committed. The next update draws every instance.
+      drawnJsonByWidgetId.clear();
+    }
+  });
+
+  return {
+    updateInstances,
+    redrawInstance(widgetId) {
+      drawnJsonByWidgetId.delete(widgetId);
+      return updateInstances();
+    },
   };
 }

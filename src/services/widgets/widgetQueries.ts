@@ -9,7 +9,8 @@ import type { List, ListItem } from '@/schemas/lists';
 import { getUpcomingBirthdays } from '@/utils/birthdays/getUpcomingBirthdays';
 import { getCalendarDate } from '@/utils/calendarDate';
 import type { Formatters } from '@/utils/createFormatters';
-import { calculateLineTotalCents } from '@/utils/lists/calculateTotals';
+import { getLocalDateTime } from '@/utils/lists/localDateTime';
+import { summarizeItem } from '@/utils/lists/summarizeItem';
 
 function countItems(database: Database, condition: SQL | undefined): number {
   const row = database.select({ itemCount: count() }).from(listItemsTable).where(condition).get();
@@ -17,14 +18,11 @@ function countItems(database: Database, condition: SQL | undefined): number {
 }
 
 function formatItem(item: ListItem, listKind: List['kind'], formatters: Formatters): WidgetItem {
-  const { id, name, quantity, unitPrice } = item;
-  const hasPrice = listKind === 'shopping' && unitPrice !== null;
+  const { quantityText, totalText } = summarizeItem(item, getLocalDateTime(new Date()), formatters);
   return {
-    id,
-    label: quantity === 1 ? name : `${name} ×${formatters.formatNumber(quantity)}`,
-    priceText: hasPrice
-      ? formatters.formatCents(calculateLineTotalCents(quantity, unitPrice))
-      : null,
+    id: item.id,
+    label: quantityText ? `${item.name} ${quantityText}` : item.name,
+    priceText: listKind === 'shopping' ? totalText : null,
   };
 }
 
