@@ -1,5 +1,16 @@
 import type { Scenario, ScenarioContext } from '../Scenario';
 
+const SEARCHABLE_LIST_TITLES = [
+  'Work',
+  'Trip',
+  'Party',
+  'Gifts',
+  'Garden',
+  'DIY',
+  'Pets',
+  'Weekly',
+];
+
 async function configureWidget(context: ScenarioContext, listName: RegExp): Promise<void> {
   await context.selectPanelOption('Phone shows', 'configuration');
   await context.pressControl('radio', listName);
@@ -47,6 +58,22 @@ export const scenarios: Scenario[] = [
       await context.captureScreen('widgets-configuration-extreme');
       await configureWidget(context, /^Everything/);
       await context.captureScreen('widgets-extreme');
+    },
+  },
+  {
+    name: 'widgets list search',
+    dataSet: null,
+    async runSteps({ captureScreen, enterText, pressButton, selectPanelOption, submitText }) {
+      for (const title of SEARCHABLE_LIST_TITLES) {
+        await pressButton('New list');
+        await submitText('List name', title);
+        await pressButton('Back');
+      }
+      await selectPanelOption('Phone shows', 'home screen');
+      await pressButton(/^No list chosen/);
+      await captureScreen('widgets-picker-search');
+      await enterText('Search lists', 'zebra');
+      await captureScreen('widgets-picker-no-results');
     },
   },
   {
