@@ -1,6 +1,6 @@
 import type { TOTP } from 'otpauth';
 
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useRefreshedTime } from '@/hooks/useRefreshedTime';
 
 const SECOND_MS = 1000;
 
@@ -9,12 +9,12 @@ interface OneTimeCode {
   remainingSeconds: number;
 }
 
-function getDelayToNextSecondMs(): number {
-  return SECOND_MS - (Date.now() % SECOND_MS);
+function getNextSecond(): Date {
+  return new Date((Math.floor(Date.now() / SECOND_MS) + 1) * SECOND_MS);
 }
 
 export function useOneTimeCode(totp: TOTP): OneTimeCode {
-  const timestamp = useCurrentTime(getDelayToNextSecondMs).getTime();
+  const timestamp = useRefreshedTime(getNextSecond).getTime();
   return {
     code: totp.generate({ timestamp }),
     remainingSeconds: Math.ceil(totp.remaining({ timestamp }) / SECOND_MS),

@@ -6,10 +6,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { AddEntrySheet } from '@/components/vault/list/AddEntrySheet';
 import { EntryList } from '@/components/vault/list/EntryList';
+import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
 
 export function VaultScreen(): ReactNode {
   const { vault } = useServices();
+  const isEmpty = useStoreState(vault.store, (state) => state.entries.length === 0);
   const [query, setQuery] = useState('');
   // The field shows each keystroke before the list is filtered.
   const deferredQuery = useDeferredValue(query);
@@ -31,7 +33,9 @@ export function VaultScreen(): ReactNode {
           </>
         }
       >
-        <SearchField label="Search the vault" query={query} onChangeQuery={setQuery} />
+        {(!isEmpty || query !== '') && (
+          <SearchField label="Search the vault" query={query} onChangeQuery={setQuery} />
+        )}
       </ScreenHeader>
       <EntryList query={deferredQuery} onAddEntry={openMenu} />
       {isMenuOpen && <AddEntrySheet onClose={() => setIsMenuOpen(false)} />}

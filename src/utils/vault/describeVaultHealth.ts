@@ -4,7 +4,7 @@ import { formatCount } from '@/utils/formatCount';
 
 import { MIN_PASSWORD_LENGTH, type VaultHealth } from './checkVaultHealth';
 
-export interface HealthFinding {
+interface HealthFinding {
   key: string;
   entry: VaultEntry;
   description: string;
@@ -13,7 +13,8 @@ export interface HealthFinding {
 interface HealthSummary {
   /** A reused password counts once, however many logins share it. */
   problemCount: number;
-  description: string;
+  /** One for each kind of problem found, such as "2 short passwords". */
+  phrases: string[];
 }
 
 export function summarizeVaultHealth(health: VaultHealth): HealthSummary {
@@ -25,10 +26,7 @@ export function summarizeVaultHealth(health: VaultHealth): HealthSummary {
   ];
   return {
     problemCount: counts.reduce((sum, [count]) => sum + count, 0),
-    description: counts
-      .filter(([count]) => count > 0)
-      .map((parameters) => formatCount(...parameters))
-      .join(' · '),
+    phrases: counts.filter(([count]) => count > 0).map((parameters) => formatCount(...parameters)),
   };
 }
 

@@ -18,7 +18,7 @@ export function hasFullLength(name: 'cardNumber' | 'iban', value: string): boole
 export function getChecksumHint(name: VaultFieldName, value: string): string | null {
   if (value.trim() === '') return null;
   if (name === 'cardNumber' && !isValidCardNumber(value)) {
-    return 'This card number may have a typo.';
+    return 'This number may have a typo.';
   }
   return name === 'iban' && !isValidIban(value) ? 'This IBAN may have a typo.' : null;
 }

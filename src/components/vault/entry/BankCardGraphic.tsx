@@ -35,7 +35,13 @@ export function BankCardGraphic({ entry }: BankCardGraphicProps): ReactNode {
           {name}
         </AppText>
         {brand ? (
-          <AppText {...TEXT_PROPS} font="bold">
+          <AppText
+            {...TEXT_PROPS}
+            font="bold"
+            align="right"
+            numberOfLines={2}
+            style={styles.trailingText}
+          >
             {brand}
           </AppText>
         ) : (
@@ -49,7 +55,7 @@ export function BankCardGraphic({ entry }: BankCardGraphicProps): ReactNode {
         <AppText {...TEXT_PROPS} font="medium" style={styles.leadingText}>
           {entry.holder.toUpperCase()}
         </AppText>
-        <AppText {...TEXT_PROPS} font="medium" style={styles.expiry}>
+        <AppText {...TEXT_PROPS} font="medium" style={styles.trailingText}>
           {entry.expiry}
         </AppText>
       </View>
@@ -62,5 +68,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   leadingText: { flex: 1 },
   number: { fontSize: 20 },
-  expiry: { maxWidth: '40%' },
+  trailingText: { maxWidth: 96 },
 });

@@ -6,21 +6,22 @@ import { formatCount } from '@/utils/formatCount';
 import type { VaultHealth } from '@/utils/vault/checkVaultHealth';
 import { summarizeVaultHealth } from '@/utils/vault/describeVaultHealth';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface HealthCardProps {
   health: VaultHealth;
 }
 
 export function HealthCard({ health }: HealthCardProps): ReactNode {
   const navigation = useNavigation();
-  const { problemCount, description } = summarizeVaultHealth(health);
+  const { problemCount, phrases } = summarizeVaultHealth(health);
   const isHealthy = problemCount === 0;
+  const summary = phrases.map((phrase) => phrase.replace(' ', NO_BREAK_SPACE)).join(' · ');
   return (
     <HighlightCard
       icon="shield-checkmark"
-      title={
-        isHealthy ? 'Your vault looks healthy' : `${formatCount(problemCount, 'thing')} to look at`
-      }
-      subtitle={isHealthy ? 'Passwords and cards checked' : description}
+      title={isHealthy ? 'Health check' : `${formatCount(problemCount, 'thing')} to look at`}
+      subtitle={isHealthy ? 'Nothing to look at' : summary}
       onPress={() => navigation.navigate('VaultHealth')}
     />
   );

@@ -20,7 +20,7 @@ export function AddEntrySheet({ onClose }: AddEntrySheetProps): ReactNode {
         })),
         {
           label: 'Import passwords',
-          description: 'From a browser or password manager',
+          description: 'From a browser or another app',
           icon: 'download',
           onPress: () => navigation.navigate('VaultImport'),
         },

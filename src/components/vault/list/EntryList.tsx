@@ -78,7 +78,7 @@ export const EntryList = memo(function EntryList({ query, onAddEntry }: EntryLis
           <EmptyState
             illustration={<VaultIllustration />}
             title="Your vault is empty"
-            message="Keep logins, bank details and private notes encrypted on this phone."
+            message="Logins, bank details and notes, encrypted on this phone."
             action={{ label: 'Add an entry', icon: 'add', onPress: onAddEntry }}
             secondaryAction={{
               label: 'Import passwords',
