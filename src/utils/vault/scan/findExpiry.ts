@@ -16,8 +16,8 @@ function isExpiryDate(text: string, match: RegExpExecArray, documentKind: Docume
   const { index, 0: dateText, 2: separator } = match;
   const textBefore = text.slice(Math.max(index - CONTEXT_LENGTH, 0), index);
   const textAfter = text.slice(index + dateText.length, index + CONTEXT_LENGTH);
-  if (START_LABEL_PATTERN.test(textBefore)) return false;
   if (EXPIRY_LABEL_PATTERN.test(textBefore)) return true;
+  if (START_LABEL_PATTERN.test(textBefore)) return false;
   if (separator !== '/' || documentKind === 'statement') return false;
   const hasAdjacentWord = /\p{L}:? $/u.test(textBefore) || /^[ \t]\p{L}/u.test(textAfter);
   return documentKind === 'card' || !hasAdjacentWord;
