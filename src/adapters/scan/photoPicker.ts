@@ -6,9 +6,12 @@ import { createTemporaryPhoto } from './createTemporaryPhoto';
 
 export const photoPicker: PhotoPicker = {
   async pickPhoto() {
-    // The URI names a copy in the cache directory, never the user's original.
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
     const asset = assets?.[0];
-    return asset ? createTemporaryPhoto(asset.uri) : null;
+    if (!asset) return null;
+    // For an unknown type, Android returns the user's original file, which must not be deleted.
+    if (asset.type !== 'image')
+      throw new TypeError(`asset.type must be image, received ${asset.type}`);
+    return createTemporaryPhoto(asset.uri);
   },
 };

@@ -1,4 +1,8 @@
-import { findAccountNumbers, findBankCodes, findUnlabelledAccount } from './scan/findAccountDetails';
+import {
+  findAccountNumbers,
+  findBankCodes,
+  findUnlabelledAccount,
+} from './scan/findAccountDetails';
 import { findCardNumbers } from './scan/findCardNumbers';
 import { findExpiry } from './scan/findExpiry';
 import { findHolder } from './scan/findHolder';

@@ -29,7 +29,10 @@ test('keeps the order of lines that have no position', () => {
   const origin = { x: 0, y: 0 };
   const corners = { topLeft: origin, topRight: origin, bottomLeft: origin };
 
-  const text = arrangeRows([{ text: 'first', ...corners }, { text: 'second', ...corners }]);
+  const text = arrangeRows([
+    { text: 'first', ...corners },
+    { text: 'second', ...corners },
+  ]);
 
   expect(text).toBe('first\nsecond');
 });

@@ -29,6 +29,9 @@ export function findExpiry(text: string, documentKind: DocumentKind): string | u
   const repairedText = repairDigits(text).replace(DATE_RANGE_PATTERN, '$1 ');
   const dates = [...repairedText.matchAll(DATE_PATTERN)]
     .filter((match) => isExpiryDate(text, match, documentKind))
-    .map(([, month, , year]) => ({ expiry: `${month}/${year}`, sortKey: Number(`${year}${month}`) }));
+    .map(([, month, , year]) => ({
+      expiry: `${month}/${year}`,
+      sortKey: Number(`${year}${month}`),
+    }));
   return dates.sort((first, second) => second.sortKey - first.sortKey)[0]?.expiry;
 }

@@ -8,12 +8,6 @@ interface LabelledField {
   parseValue: (text: string) => string | undefined;
 }
 
-/** Returns each suffix of `cell` that starts at a word. */
-function getWordSuffixes(cell: string): string[] {
-  const words = cell.slice(0, MAX_VALUE_LENGTH).split(' ');
-  return words.map((_, index) => words.slice(index).join(' '));
-}
-
 /** Returns the texts below a column heading at which its value may start. */
 function getTextsBelow(rows: string[][], rowIndex: number, cellIndex: number): string[] {
   const columnCount = rows[rowIndex]?.length ?? 0;
@@ -22,8 +16,10 @@ function getTextsBelow(rows: string[][], rowIndex: number, cellIndex: number): s
   if (columnCount > 1) return [rowsBelow[0]?.at(cellIndex - columnCount) ?? ''];
   // Without column positions, several labels can precede their values.
   const cells = rowsBelow.map(([cell = '']) => cell);
-  const numberCells = cells.filter((cell) => /^[\d -]+$/.test(cell));
-  return [...cells.slice(0, 1), ...numberCells.flatMap(getWordSuffixes)];
+  const numberCells = cells.filter(
+    (cell) => cell.length <= MAX_VALUE_LENGTH && /^[\d -]+$/.test(cell),
+  );
+  return [...cells.slice(0, 1), ...numberCells.flatMap((cell) => [cell, ...cell.split(' ')])];
 }
 
 /** Returns the value of each label: after it in the same row, or else below it. */

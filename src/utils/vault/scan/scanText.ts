@@ -1,8 +1,7 @@
 export type DocumentKind = 'card' | 'statement' | 'unknown';
 
 export const AMOUNT_PATTERN = /(?<![\d.,])\d{1,9}(?:[.,]\d{3}){0,3}[.,]\d\d(?![.,]?\d)/;
-const STATEMENT_WORD_PATTERN =
-  /statement|auszug|relevé|extracto|estratto|afschrift/i;
+const STATEMENT_WORD_PATTERN = /statement|auszug|relevé|extracto|estratto|afschrift/i;
 const MIN_COLUMN_GAP_LENGTH = 3;
 
 function normalizeGap(whiteSpace: string): string {
