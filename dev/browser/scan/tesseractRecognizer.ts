@@ -11,6 +11,13 @@ const WORKER_OPTIONS = {
   errorHandler: (): void => undefined,
 };
 
+const ENGINE_PARAMETERS = {
+  // A Tesseract line spans all columns, so only its spacing separates the cells.
+  preserve_interword_spaces: '1',
+  // The engine otherwise writes its diagnostics to console.error.
+  debug_file: '/dev/null',
+};
+
 function convertLine({ text, bbox }: Line): RecognizedLine {
   return {
     text: text.trim(),
@@ -24,8 +31,7 @@ export const tesseractRecognizer: TextRecognizer = {
   async recognizeLines(imageUri) {
     const worker = await createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
     try {
-      // A Tesseract line spans all columns, so only its spacing separates the cells.
-      await worker.setParameters({ preserve_interword_spaces: '1' });
+      await worker.setParameters(ENGINE_PARAMETERS);
       const { data } = await worker.recognize(imageUri, { rotateAuto: true }, { blocks: true });
       return (data.blocks ?? [])
         .flatMap((block) => block.paragraphs)

@@ -6,8 +6,8 @@ import { useScan } from '@/hooks/scan/useScan';
 import type { RecognizedLine } from '@/interfaces/TextRecognizer';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
-import type { ScanSubject } from './scanSubjects';
 import { ScannerView } from './ScannerView';
+import type { ScanSubject } from './scanSubjects';
 
 interface ScannerProps<Item> {
   subject: ScanSubject;
