@@ -5,12 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chip } from '@/components/ui/Chip';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { VAULT_FIELD_LABELS } from '@/constants/vaultFieldLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Assignment } from '@/utils/vault/scan/assignments';
 import { describeCandidate } from '@/utils/vault/scan/describeCandidate';
 import { formatCandidate } from '@/utils/vault/scan/formatCandidate';
-
-import { SCAN_FIELD_LABELS } from './scanFieldLabels';
 
 interface CandidateRowProps {
   assignment: Assignment;
@@ -27,7 +26,7 @@ export function CandidateRow({
 }: CandidateRowProps): ReactNode {
   const formatters = useFormatters();
   const text = formatCandidate(candidate);
-  const { label } = SCAN_FIELD_LABELS[targetField];
+  const label = VAULT_FIELD_LABELS[targetField];
   return (
     <View style={styles.row}>
       <View>

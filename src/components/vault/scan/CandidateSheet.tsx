@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/theme';
+import { VAULT_FIELD_LABELS } from '@/constants/vaultFieldLabels';
 import { formatCount } from '@/utils/formatCount';
 import {
   createAssignments,
@@ -16,7 +17,16 @@ import {
 import { SCAN_FIELDS, type ScanCandidate, type ScanValues } from '@/utils/vault/scan/ScanCandidate';
 
 import { CandidateRow } from './CandidateRow';
-import { SCAN_FIELD_LABELS } from './scanFieldLabels';
+
+const FIELD_ICONS = {
+  cardNumber: 'card',
+  expiry: 'calendar',
+  iban: 'globe',
+  accountNumber: 'wallet',
+  sortOrRouting: 'git-branch',
+  holder: 'person',
+  bankName: 'business',
+} as const;
 
 interface CandidateSheetProps {
   candidates: ScanCandidate[];
@@ -37,7 +47,7 @@ export function CandidateSheet({
   const selectedCount = assignments.filter(({ isSelected }) => isSelected).length;
   const overwrittenLabels = assignments
     .filter((assignment) => isOverwrite(assignment, currentValues))
-    .map(({ targetField }) => SCAN_FIELD_LABELS[targetField].label);
+    .map(({ targetField }) => VAULT_FIELD_LABELS[targetField]);
   const fillFields = (): void => onFill(getAssignedValues(assignments));
   return (
     <>
@@ -74,7 +84,8 @@ export function CandidateSheet({
         <MenuSheet
           title="Use this as"
           actions={SCAN_FIELDS.map((targetField) => ({
-            ...SCAN_FIELD_LABELS[targetField],
+            label: VAULT_FIELD_LABELS[targetField],
+            icon: FIELD_ICONS[targetField],
             onPress: () =>
               setAssignments(
                 updateAssignment(assignments, menuRowIndex, { targetField, isSelected: true }),

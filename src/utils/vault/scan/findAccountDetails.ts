@@ -23,7 +23,7 @@ function parseRoutingNumber(text: string): string | undefined {
 }
 
 const BANK_CODE_FIELDS = [
-  { labelPattern: /\bsort(?:ing)?[ -]?code\b/gi, parseValue: parseSortCode },
+  { labelPattern: /\bsort(?:(?:ing)?[ -]?code\b|:)/gi, parseValue: parseSortCode },
   {
     labelPattern: /\b(?:routing|aba|rtn)\b(?:[ /]transit)?(?: number| no\b)?/gi,
     parseValue: parseRoutingNumber,

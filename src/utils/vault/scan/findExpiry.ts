@@ -8,7 +8,7 @@ const CONTEXT_LENGTH = 40;
 // A label does not follow another word, as in "offer expires". On a card with two dates, the start
 // date stands between the label and the expiry.
 const EXPIRY_LABEL_PATTERN =
-  /(?:(?<!\p{L} ?)|card |from )(?:exp(?:ir|\b)|valid(?: thru| until| to|ade)|good thru|thru|gültig bis|caduc|vence\b|scad)\D{0,16}(?:\d\d\/\d\d\s)?$/iu;
+  /(?:(?<!\p{L} ?)|card |from )(?:exp(?:ir|\b)|valid(?: thru| until| to|ade)|good thru|thru|gültig bis|geldig tot|caduc|vence\b|scad)\D{0,16}(?:\d\d\/\d\d\s)?$/iu;
 const START_LABEL_PATTERN = /\b(?:from|since|start|issued|desde)[:\s]{0,2}$/i;
 
 /** Statements print days as MM/DD, so a date without a label depends on `documentKind`. */

@@ -12,8 +12,7 @@ const STREET_PATTERN =
   /^\d{1,5},? (?:[\w .]{2,30} )?(?:rue|st|street|rd|road|ave|avenue|ln|lane|dr|drive|blvd|way|court)\b|^\S{0,30}(?:straße|strasse|str\.|weg|straat|laan) \d/i;
 // What can share a line with the name on a card: a column gap, digits (also misread ones), a label.
 const NAME_DELIMITER_PATTERN =
-  /\t|[OI]{0,18}\d[OI]{0,18}|\b(?:[OI]{4,6}|valid|good thru|exp|expires|visa|mastercard)\b/i;
-const CARD_DIGITS_PATTERN = /\d{4}/;
+  /\t|[OI]{0,18}\d[OI]{0,18}|\b(?:[OI]{4,6}|valid|good thru|exp|expires|debit|visa|mastercard)\b/i;
 
 function isName(text: string): boolean {
   if (!NAME_PATTERN.test(text) || !/\p{L}{2}/u.test(text)) return false;
@@ -21,13 +20,12 @@ function isName(text: string): boolean {
   return !words.some((word) => NON_NAME_WORDS.has(word) || /(?:bank|karte)$/.test(word));
 }
 
-/** The holder is usually printed below the number, and the issuer and the product above it. */
+/** Cards print the issuer, the number, the dates and the holder, usually in that order. */
 function findNameOnCard(lines: string[]): string | undefined {
-  const numberLineIndex = Math.max(
-    lines.findIndex((line) => CARD_DIGITS_PATTERN.test(line)),
-    0,
-  );
-  return [...lines.slice(numberLineIndex), ...lines.slice(0, numberLineIndex).reverse()]
+  const numberLineEnd = lines.findIndex((line) => /\d{4}/.test(line)) + 1;
+  const dateLineEnd = lines.findIndex((line) => /\d\d\/\d\d/.test(line)) + 1;
+  const startIndex = Math.max(numberLineEnd, dateLineEnd);
+  return [...lines.slice(startIndex), ...lines.slice(0, startIndex).reverse()]
     .flatMap((line) => line.split(NAME_DELIMITER_PATTERN))
     .map((part) => part.trim())
     .find(isName);

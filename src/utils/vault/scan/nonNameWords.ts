@@ -9,7 +9,7 @@ const ISSUER_WORDS =
   'banco banca banque banking caisse caixa sparkasse societe society union federal national ' +
   'international financial capital trust direct fargo money limited ltd plc inc llc gmbh ag';
 const LABEL_WORDS =
-  'valid thru from until end expires expire expiry exp date month year member since gultig bis ' +
+  'valid thru from until end expires expire expiry exp date month year member since gultig bis geldig ' +
   'valida validade hasta desde membro miembro caduca vence scadenza ' +
   'cvv cvc security code sort account number holder cardholder name iban bic swift ' +
   'statement summary balance address branch customer service services authorised authorized ' +

@@ -75,6 +75,7 @@ describe('holder', () => {
     ['below the number', 'NORTH STAR\n4242 4242 4242 4242\nSAM RIVERA', 'SAM RIVERA'],
     ['above the number', 'Sam Rivera\n4242 4242 4242 4242\nVALID THRU 08/29', 'Sam Rivera'],
     ['beside the expiry', '4242 4242 4242 4242\nSAM RIVERA 08/29', 'SAM RIVERA'],
+    ['below an unknown label', '4242 4242 4242 4242\nWAŻNA DO 08/29\nJAN NOWAK', 'JAN NOWAK'],
     ['with initials', "4242 4242 4242 4242\nMR J A O'NEILL", "MR J A O'NEILL"],
     ['with accents', 'EXP 08/29\nHÉLÈNE MÜLLER-DUPONT', 'HÉLÈNE MÜLLER-DUPONT'],
     ['after a label', 'Account holder: Anna van der Berg', 'Anna van der Berg'],
