@@ -18,7 +18,9 @@ export function SceneView({ scene, isTorchOn }: SceneViewProps): ReactNode {
       style={{
         position: 'absolute',
         inset: 0,
-        padding: '108px 32px 0',
+        display: 'flex',
+        alignItems: 'center',
+        padding: '108px 32px 210px',
         overflow: 'hidden',
         background: '#1C1C1C',
         filter: isTorchOn ? 'brightness(1.4)' : undefined,

@@ -79,7 +79,7 @@ export const SCENE_DRAWINGS: Record<CameraScene, SceneDrawing> = {
     rectangles: [{ x: 90, y: 210, width: 165, height: 120, color: '#C9B26B' }],
     texts: [
       { text: 'Harbour Bank', font: HEADING_FONT, x: 90, y: 135 },
-      { text: '4242 4242 4242 4242', font: `86px ${FONT_FAMILIES.monospace}`, x: 90, y: 480 },
+      { text: '4242  4242  4242  4242', font: `96px ${FONT_FAMILIES.medium}`, x: 90, y: 480 },
       { text: 'SAM RIVERA', font: CARD_FONT, x: 90, y: 660 },
       { text: '08/29', font: CARD_FONT, x: 935, y: 660 },
     ],

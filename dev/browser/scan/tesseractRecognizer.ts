@@ -1,5 +1,5 @@
 import type { RecognizedLine, TextRecognizer } from '@/interfaces/TextRecognizer';
-import { createWorker, type Line, OEM } from 'tesseract.js';
+import { createWorker, type Line, OEM, PSM } from 'tesseract.js';
 
 // metro.config.js serves these paths from node_modules. The library's defaults are on a CDN.
 const WORKER_OPTIONS = {
@@ -12,7 +12,8 @@ const WORKER_OPTIONS = {
 };
 
 const ENGINE_PARAMETERS = {
-  // A Tesseract line spans all columns, so only its spacing separates the cells.
+  tessedit_pageseg_mode: PSM.AUTO,
+  // A Tesseract line can span columns, and then only its spacing separates the cells.
   preserve_interword_spaces: '1',
   // The engine otherwise writes its diagnostics to console.error.
   debug_file: '/dev/null',

@@ -19,7 +19,7 @@ const PROBLEMS: Record<ScanProblem, { icon: IconName; message: string }> = {
 };
 
 interface ScanStatusProps {
-  hint: string;
+  hint: string | null;
   problem: ScanProblem | null;
   isReading: boolean;
 }
@@ -31,6 +31,7 @@ export function ScanStatus({ hint, problem, isReading }: ScanStatusProps): React
   }, [problem]);
 
   if (problem) return <Banner {...PROBLEMS[problem]} />;
+  if (!isReading && hint === null) return null;
   return (
     <AppText aria-live="polite" color={isReading ? 'accent' : 'textOnHeader'} align="center">
       {isReading ? 'Reading on this phone…' : hint}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,8 +11,6 @@ interface ScannerControlsProps {
   isCameraReady: boolean;
   onTakePhoto: () => void;
   onPickPhoto: () => void;
-  /** Shown above the buttons. */
-  children: ReactNode;
 }
 
 export function ScannerControls({
@@ -21,48 +18,35 @@ export function ScannerControls({
   isCameraReady,
   onTakePhoto,
   onPickPhoto,
-  children,
 }: ScannerControlsProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xl }]}>
-      <View style={styles.status}>{children}</View>
-      <View style={styles.buttons}>
-        <IconButton
-          icon="images-outline"
-          label="Choose a photo"
-          variant="header"
-          isDisabled={isReading}
-          onPress={onPickPhoto}
-        />
-        <Touchable
-          aria-label="Take photo"
-          aria-busy={isReading}
-          disabled={!isCameraReady}
-          onPress={onTakePhoto}
-          style={styles.shutterRing}
-        >
-          <View style={styles.shutter}>
-            {isReading && <ActivityIndicator color={colors.textOnAccent} />}
-          </View>
-        </Touchable>
-        <View style={styles.spacer} />
-      </View>
+    <View style={styles.buttons}>
+      <IconButton
+        icon="images-outline"
+        label="Choose a photo"
+        variant="header"
+        isDisabled={isReading}
+        onPress={onPickPhoto}
+      />
+      <Touchable
+        aria-label="Take photo"
+        aria-busy={isReading}
+        disabled={!isCameraReady}
+        onPress={onTakePhoto}
+        style={styles.shutterRing}
+      >
+        <View style={styles.shutter}>
+          {isReading && <ActivityIndicator color={colors.textOnAccent} />}
+        </View>
+      </Touchable>
+      <View style={styles.spacer} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: {
-    gap: SPACING.lg,
-    padding: SPACING.xl,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.header,
-  },
-  status: { minHeight: 44, justifyContent: 'center' },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
   shutterRing: {
     padding: SPACING.xs,

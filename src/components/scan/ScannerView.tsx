@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { useCameraStatus } from '@/hooks/scan/useCameraStatus';
 import type { ScanProblem } from '@/hooks/scan/useScan';
 import type { CameraHandle } from '@/interfaces/Camera';
@@ -10,11 +11,10 @@ import type { PhotoSource } from '@/services/scan/scanPhoto';
 import { CameraUnavailableView } from './CameraUnavailableView';
 import { CornerGuides } from './CornerGuides';
 import { ScannerControls } from './ScannerControls';
+import { ScannerFooter } from './ScannerFooter';
 import { ScannerHeader } from './ScannerHeader';
 import { ScanStatus } from './ScanStatus';
 import { SCAN_SUBJECTS, type ScanSubject } from './scanSubjects';
-
-const GALLERY_HINT = 'You can still scan a photo from your gallery.';
 
 interface ScannerViewProps {
   subject: ScanSubject;
@@ -41,8 +41,10 @@ export function ScannerView({
   const { title, hint } = SCAN_SUBJECTS[subject];
   const isCameraReady = status === 'granted' && isPreviewReady;
   const isCameraUnavailable = status !== 'granted' && status !== 'pending';
+  const pickPhoto = (): void => onScan(photoPicker.pickPhoto);
+  // A flattened view would pass taps to the overlay's backdrop, which closes the scanner.
   return (
-    <View role="dialog" aria-label={title} style={styles.view}>
+    <View role="dialog" aria-label={title} collapsable={false} style={styles.view}>
       {status === 'granted' && (
         <camera.Preview
           ref={cameraRef}
@@ -63,18 +65,28 @@ export function ScannerView({
       ) : (
         <CornerGuides isCardShaped={subject === 'bank'} />
       )}
-      <ScannerControls
-        isReading={isReading}
-        isCameraReady={isCameraReady}
-        onTakePhoto={() => onScan(async () => cameraRef.current?.takePhoto() ?? null)}
-        onPickPhoto={() => onScan(photoPicker.pickPhoto)}
-      >
+      <ScannerFooter>
         <ScanStatus
-          hint={isCameraUnavailable ? GALLERY_HINT : hint}
+          hint={isCameraUnavailable ? null : hint}
           problem={problem}
           isReading={isReading}
         />
-      </ScannerControls>
+        {isCameraUnavailable ? (
+          <Button
+            label="Choose a photo"
+            icon="images-outline"
+            variant="linkOnHeader"
+            onPress={pickPhoto}
+          />
+        ) : (
+          <ScannerControls
+            isReading={isReading}
+            isCameraReady={isCameraReady}
+            onTakePhoto={() => onScan(async () => cameraRef.current?.takePhoto() ?? null)}
+            onPickPhoto={pickPhoto}
+          />
+        )}
+      </ScannerFooter>
     </View>
   );
 }

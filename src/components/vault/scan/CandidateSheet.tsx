@@ -97,7 +97,7 @@ export function CandidateSheet({
       {isConfirming && (
         <ConfirmDialog
           title="Replace what you typed?"
-          message={`Already filled in: ${overwrittenLabels.join(', ')}. To keep yours, go back and untick it.`}
+          message={`Already filled in: ${overwrittenLabels.join(', ')}. Go back and untick any you want to keep.`}
           confirmLabel="Replace"
           cancelLabel="Go back"
           onConfirm={fillFields}
