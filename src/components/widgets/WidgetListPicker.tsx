@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
+import { useCurrentDateTime } from '@/hooks/lists/useCurrentDateTime';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
@@ -36,6 +37,7 @@ export function WidgetListPicker({
   onCancel,
 }: WidgetListPickerProps): ReactNode {
   const { lists, widgets } = useServices();
+  const currentDateTime = useCurrentDateTime();
   const writeOnce = useSingleWrite();
   const [query, setQuery] = useState('');
   const allLists = useStoreState(lists.store, (state) => state);
@@ -75,6 +77,7 @@ export function WidgetListPicker({
             <CardSegment isFirst={index === 0} isLast={index === matchingLists.length - 1}>
               <WidgetListOption
                 list={list}
+                currentDateTime={currentDateTime}
                 isSelected={list.id === selectedListId}
                 onPress={() => saveSelection(() => list)}
               />
