@@ -10,7 +10,7 @@ export interface LeaveGuard {
 }
 
 /**
- * Intercepts navigation away from a changed form. Pair it with `DiscardChangesDialog`. A form that
+ * Intercepts navigation away from a changed form. Pair it with `LeaveGuardDialog`. A form that
  * saves itself passes `attemptSave`, and then asks only when that returns false.
  */
 export function useLeaveGuard(hasUnsavedChanges: boolean, attemptSave?: () => boolean): LeaveGuard {

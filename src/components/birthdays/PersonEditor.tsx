@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { attemptUndoableWrite, attemptWrite } from '@/components/ui/attemptAction';
 import { Button } from '@/components/ui/Button';
-import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -82,12 +82,7 @@ export function PersonEditor({ person, onDeleted }: PersonEditorProps): ReactNod
           />
         )}
       </ScreenScrollView>
-      {leaveGuard.isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <LeaveGuardDialog leaveGuard={leaveGuard} />
     </Screen>
   );
 }

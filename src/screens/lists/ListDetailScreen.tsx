@@ -7,7 +7,7 @@ import { ItemEntryField } from '@/components/lists/ItemEntryField';
 import { ItemList } from '@/components/lists/ItemList';
 import { ListFooter } from '@/components/lists/ListFooter';
 import { ListMenuButton } from '@/components/lists/ListMenuButton';
-import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { NotFoundView } from '@/components/ui/NotFoundView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -80,12 +80,7 @@ export function ListDetailScreen({
           onClose={() => setEditedItemId(null)}
         />
       )}
-      {leaveGuard.isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <LeaveGuardDialog leaveGuard={leaveGuard} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { MemoBanners } from '@/components/notes/MemoBanners';
 import { MemoFields } from '@/components/notes/MemoFields';
 import { MemoToolbar } from '@/components/notes/MemoToolbar';
 import { attemptUndoableWrite } from '@/components/ui/attemptAction';
-import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { NotFoundView } from '@/components/ui/NotFoundView';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -80,12 +80,7 @@ export function MemoEditScreen({ route, navigation }: ScreenProps<'MemoEdit'>): 
       />
       <MemoFields draft={draft} autoFocus={!initialMemo} onChangeText={editor.setText} />
       <MemoToolbar draft={draft} saveStatus={saveStatus} onDelete={deleteMemo} />
-      {leaveGuard.isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <LeaveGuardDialog leaveGuard={leaveGuard} />
     </KeyboardAvoidingView>
   );
 }

@@ -6,7 +6,7 @@ import { QuoteFields } from '@/components/notes/QuoteFields';
 import { QuoteSharingButtons } from '@/components/notes/QuoteSharingButtons';
 import { attemptUndoableWrite, attemptWrite } from '@/components/ui/attemptAction';
 import { Button } from '@/components/ui/Button';
-import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { NotFoundView } from '@/components/ui/NotFoundView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -88,12 +88,7 @@ export function QuoteEditScreen({ route, navigation }: ScreenProps<'QuoteEdit'>)
           )}
         </View>
       </ScreenScrollView>
-      {leaveGuard.isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <LeaveGuardDialog leaveGuard={leaveGuard} />
     </Screen>
   );
 }

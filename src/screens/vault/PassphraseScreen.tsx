@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { showWriteFailure } from '@/components/ui/attemptAction';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -94,12 +94,7 @@ export function PassphraseScreen({ navigation }: ScreenProps<'Passphrase'>): Rea
           />
         )}
       </ScreenScrollView>
-      {leaveGuard.isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <LeaveGuardDialog leaveGuard={leaveGuard} />
     </Screen>
   );
 }
