@@ -4,6 +4,7 @@ import { BACKUP_MIME_TYPE } from '@/constants/backup';
 import { DriveError } from '@/interfaces/DriveError';
 import type { DriveStore } from '@/interfaces/DriveStore';
 import { rejectAfterTimeout } from '@/utils/rejectAfterTimeout';
+import { waitForRender } from '@/utils/waitForRender';
 
 import { openBackupDirectory } from './openBackupDirectory';
 
@@ -28,8 +29,8 @@ function convertToDriveError(error: unknown): DriveError {
 }
 
 async function runDriveCall<Result>(call: () => Result | Promise<Result>): Promise<Result> {
-  // Most of the library's calls block the JS thread, so pending renders get their turn first.
-  await new Promise((resolve) => setTimeout(resolve));
+  // Most of the library's calls are synchronous.
+  await waitForRender();
   try {
     return await call();
   } catch (error) {

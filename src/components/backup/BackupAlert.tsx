@@ -13,7 +13,7 @@ import { useBackupActions } from './useBackupActions';
 
 const PAUSE_REASONS = {
   notConnected: 'Connect your drive to carry on',
-  restoreOffered: 'Choose whether to restore the one in your drive',
+  restoreOffered: 'Your drive has a backup to restore',
 };
 
 /** Reports a failed, blocked or incomplete automatic backup. Renders nothing otherwise. */

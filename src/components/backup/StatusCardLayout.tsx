@@ -11,6 +11,9 @@ import { useServices } from '@/providers/ServicesContext';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 import type { BackupStep } from '@/services/backup/writeDriveBackup';
 
+// In Settings the card is in the header, which does not scroll.
+const MAX_FONT_SCALE = 1.3;
+
 const STEPS: Record<BackupStep, { message: string; progress: number }> = {
   preparing: { message: 'Reaching your drive', progress: 0.15 },
   writing: { message: 'Saving the file', progress: 0.45 },
@@ -53,10 +56,14 @@ export function StatusCardLayout({ content }: StatusCardLayoutProps): ReactNode 
       <View style={[styles.summary, isStacked && styles.fullWidth]}>
         <Icon name={icon} size={30} color={isWarning ? 'warningOnHeader' : 'accent'} />
         <View aria-live="polite" style={styles.text}>
-          <AppText variant="rowTitle" color="textOnHeader">
+          <AppText variant="rowTitle" color="textOnHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondaryOnHeader">
+          <AppText
+            variant="caption"
+            color="textSecondaryOnHeader"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {message}
           </AppText>
         </View>

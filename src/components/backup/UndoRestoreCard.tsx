@@ -28,11 +28,11 @@ function describeUndo(scope: RestoreScope, canRevertVault: boolean): string {
   const dataText =
     scope === 'vaultOnly'
       ? 'Your lists, birthdays and notes stay as they are.'
-      : 'Your lists, birthdays, notes and settings go back to how they were before it. Every change you’ve made to them since is discarded.';
-  if (scope === 'withoutVault') return `${dataText} Your vault stays as it is.`;
+      : 'Your lists, birthdays, notes and settings go back to how they were. Every change since is discarded.';
+  if (scope === 'withoutVault') return `${dataText}\n\nYour vault stays as it is.`;
   return canRevertVault
-    ? `${dataText} Your vault goes back, discarding any entries, edits or passphrase added since.`
-    : `${dataText} Your vault can’t go back, because its key has changed since.`;
+    ? `${dataText}\n\nYour vault goes back, discarding any entries, edits or passphrase added since.`
+    : `${dataText}\n\nYour vault can’t go back, because its key has changed since.`;
 }
 
 interface UndoRestoreCardProps {

@@ -30,6 +30,7 @@ export const FAILURE_MESSAGES: Record<BackupFailure, { title: string; advice: st
 export const PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   tooLarge: 'It’s over 100 MB, which is more than a backup can be.',
   notBackup: 'It isn’t a Tuckbox backup. Look for a .json file whose name starts with “tuckbox”.',
+  wrongEncoding: 'It was saved again in another text encoding. Save it as UTF-8.',
   truncated: 'It’s incomplete or damaged. It may not have finished uploading or downloading.',
   newerVersion: 'It was made by a newer version of Tuckbox. Update the app to restore it.',
   invalidContent: 'It’s damaged: some of its data is missing or invalid.',

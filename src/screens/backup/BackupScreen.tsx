@@ -32,11 +32,10 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const isConnected = status.name !== 'notConnected';
   return (
     <Screen>
-      <ScreenHeader title="Backup and restore" onBack={navigation.goBack}>
-        {isConnected && status.name !== 'restoreOffered' && <BackupStatusCard />}
-      </ScreenHeader>
+      <ScreenHeader title="Backup and restore" onBack={navigation.goBack} />
       <ScreenScrollView>
         {latestRestore && <UndoRestoreCard record={latestRestore} />}
+        {isConnected && status.name !== 'restoreOffered' && <BackupStatusCard />}
         {!isConnected && (
           <IllustratedCard
             icon="cloud-upload"

@@ -16,12 +16,22 @@ interface SerializedBackup {
   bytes: Uint8Array;
 }
 
+function hasUtf16ByteOrderMark(bytes: Uint8Array): boolean {
+  return (bytes[0] === 0xff && bytes[1] === 0xfe) || (bytes[0] === 0xfe && bytes[1] === 0xff);
+}
+
 export function parseBackupBytes(
   { cryptoProvider }: ServiceContext,
   bytes: Uint8Array,
 ): ParseBackupResult {
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) return { status: 'invalid', problem: 'tooLarge' };
-  return parseBackupText(cryptoProvider.convertBytesToText(bytes, 'utf8'));
+  if (hasUtf16ByteOrderMark(bytes)) return { status: 'invalid', problem: 'wrongEncoding' };
+  const text = cryptoProvider.convertBytesToText(bytes, 'utf8');
+  const result = parseBackupText(text);
+  if (result.status === 'invalid' || !text.includes('\uFFFD')) return result;
+  // Decoding turns each byte that is not UTF-8 into U+FFFD, which encodes as three bytes.
+  const isUtf8 = cryptoProvider.convertTextToBytes(text, 'utf8').length === bytes.length;
+  return isUtf8 ? result : { status: 'invalid', problem: 'wrongEncoding' };
 }
 
 function createFileName({ cryptoProvider }: ServiceContext, instant: Date): string {

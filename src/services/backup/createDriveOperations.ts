@@ -30,7 +30,8 @@ export function createDriveOperations(context: BackupContext): DriveOperations {
 
   function storeDirectory(directory: DriveDirectory): void {
     const previousUri = session.store.getState().directory?.uri;
-    if (directory.uri === previousUri) session.writeState({ directory });
+    // The new object tells subscribers that access to the same directory was renewed.
+    if (directory.uri === previousUri) session.writeState({ directory: { ...directory } });
     else session.writeState({ ...DISCONNECTED_STATE, directory });
     if (!previousUri) preferences.updatePreferences({ backupEnabled: true });
   }

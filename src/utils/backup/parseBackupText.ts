@@ -9,6 +9,7 @@ import {
 export type BackupProblem =
   | 'tooLarge'
   | 'notBackup'
+  | 'wrongEncoding'
   | 'truncated'
   | 'newerVersion'
   | 'invalidContent'
