@@ -4,6 +4,7 @@ import { buildNativeTree } from '@dev/widgets/buildNativeTree';
 import { createFakeLauncher, type LauncherWidget } from '@dev/widgets/createFakeLauncher';
 import { BIRTHDAYS_WIDGET, CHECKLIST_WIDGET } from '@dev/widgets/launcherWidgets';
 
+import { getDriveBackups } from './backupFixtures';
 import { createPerson } from './birthdayFixtures';
 import { createTestServices } from './createTestDevice';
 import { createListFixture } from './listFixtures';
@@ -74,6 +75,5 @@ export async function createBirthdaysWidgetFixture(
 export async function runFirstBackup(services: TestServices) {
   await services.backup.connectDrive();
   await services.backup.runBackup();
-  const [bytes] = Object.values(services.device.fakes.driveStore.store.getState().files);
-  return JSON.parse(Buffer.from(bytes).toString());
+  return getDriveBackups(services)[0];
 }
