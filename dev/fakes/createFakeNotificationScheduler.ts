@@ -1,15 +1,15 @@
 import type {
-  NotificationPermission,
   NotificationRequest,
   NotificationScheduler,
 } from '@/interfaces/NotificationScheduler';
+import type { Permission } from '@/interfaces/Permission';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const IOS_PENDING_LIMIT = 64;
 
 interface FakeSchedulerState {
   /** A request changes `requestable` to `granted`. */
-  permission: NotificationPermission;
+  permission: Permission;
   pendingRequests: NotificationRequest[];
   isFailing: boolean;
 }
@@ -45,11 +45,9 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
     getPermission: async () => store.getState().permission,
     async requestPermission() {
       if (store.getState().permission === 'requestable') store.setState({ permission: 'granted' });
-      return store.getState().permission;
     },
     getPendingRequests: async () => store.getState().pendingRequests,
     async scheduleRequest(request) {
-      if (store.getState().isFailing) throw new Error('scheduleRequest failed: isFailing is set');
       if (request.triggerAtMs <= Date.now()) {
         throw new RangeError(`triggerAtMs must be in the future, received ${request.triggerAtMs}`);
       }
@@ -59,6 +57,8 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
           -IOS_PENDING_LIMIT,
         ),
       });
+      // Android stores a request before it sets the alarm, so a failed request is listed as pending.
+      if (store.getState().isFailing) throw new Error('scheduleRequest failed: isFailing is set');
     },
     cancelRequest: async (identifier) =>
       store.setState({ pendingRequests: getOtherRequests(identifier) }),

@@ -19,9 +19,10 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function createChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** Returns the channel with the user's settings, or null on iOS and before Android 8. */
+async function createChannel(): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -30,13 +31,15 @@ async function createChannel(): Promise<void> {
 export const notificationScheduler: NotificationScheduler = {
   maxPendingCount: MAX_PENDING_COUNT,
   async getPermission() {
-    await createChannel();
+    // Turning off the channel hides every reminder, and leaves the app's permission granted.
+    const channel = await createChannel();
+    if (channel?.importance === Notifications.AndroidImportance.NONE) return 'blocked';
     return convertPermission(await Notifications.getPermissionsAsync());
   },
   async requestPermission() {
     // Android 13+ shows the prompt only when a channel exists.
     await createChannel();
-    return convertPermission(await Notifications.requestPermissionsAsync());
+    await Notifications.requestPermissionsAsync();
   },
   async getPendingRequests() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();

@@ -1,5 +1,4 @@
-/** `blocked` means that only the system settings can grant the permission. */
-export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
+import type { Permission } from './Permission';
 
 export interface NotificationRequest {
   identifier: string;
@@ -13,8 +12,9 @@ export interface NotificationRequest {
 
 export interface NotificationScheduler {
   maxPendingCount: number;
-  getPermission: () => Promise<NotificationPermission>;
-  requestPermission: () => Promise<NotificationPermission>;
+  getPermission: () => Promise<Permission>;
+  /** Resolves when the prompt closes, or at once when the phone shows none. */
+  requestPermission: () => Promise<void>;
   getPendingRequests: () => Promise<NotificationRequest[]>;
   /** Replaces a pending request that has the same identifier. */
   scheduleRequest: (request: NotificationRequest) => Promise<void>;

@@ -12,6 +12,9 @@ export function ReminderStatusBanner(): ReactNode {
     reminders.store,
     (state) => state,
   );
+  const openSettings = (): void =>
+    attemptDeviceAction(adapters.systemSettings.openAppSettings, 'Couldn’t open settings.');
+
   if (hasSyncFailed) {
     return (
       <Banner
@@ -28,14 +31,7 @@ export function ReminderStatusBanner(): ReactNode {
       action={
         permission === 'requestable'
           ? { label: 'Turn on notifications', onPress: reminders.requestPermission }
-          : {
-              label: 'Open settings',
-              onPress: () =>
-                attemptDeviceAction(
-                  adapters.systemSettings.openAppSettings,
-                  'Couldn’t open settings.',
-                ),
-            }
+          : { label: 'Open settings', onPress: openSettings }
       }
     />
   );

@@ -1,9 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type {
-  NotificationPermission,
-  NotificationRequest,
-} from '@/interfaces/NotificationScheduler';
+import type { NotificationRequest } from '@/interfaces/NotificationScheduler';
+import type { Permission } from '@/interfaces/Permission';
 import { createCoalescedTask } from '@/services/createCoalescedTask';
 import type { ReadableStore } from '@/services/createLazyStore';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -24,8 +22,8 @@ const TEST_IDENTIFIER = 'test';
 const TEST_DELAY_MS = 3000;
 
 interface ReminderState {
-  /** Null until the first synchronisation ends. */
-  permission: NotificationPermission | null;
+  /** Null until the first synchronisation. */
+  permission: Permission | null;
   /** Every future reminder, soonest first, including those beyond the platform's limit. */
   plannedRequests: NotificationRequest[];
   hasSyncFailed: boolean;
@@ -75,6 +73,7 @@ export function createReminderService(
     const data = readReminderData(database);
     plannedItemsJson = JSON.stringify(data.itemReminders);
     const plannedRequests = planNotifications(data, new Date(), formatters);
+    store.setState({ permission, plannedRequests });
     await reconcileNotifications(scheduler, {
       requests:
         permission === 'granted'
@@ -84,11 +83,20 @@ export function createReminderService(
       getRetainedIds: () => getRetainedIds(data),
     });
     isFullScheduleDue = false;
-    store.setState({ permission, plannedRequests, hasSyncFailed: false });
+    store.setState({ hasSyncFailed: false });
   }
 
-  const reportFailure = (): void => store.setState({ hasSyncFailed: true });
-  const syncNotifications = createCoalescedTask(() => applyPlan().catch(reportFailure));
+  function invalidateSchedule(): void {
+    isFullScheduleDue = true;
+  }
+
+  function handleFailure(): void {
+    // Android lists a request as pending even when setting its alarm failed.
+    invalidateSchedule();
+    store.setState({ hasSyncFailed: true });
+  }
+
+  const syncNotifications = createCoalescedTask(() => applyPlan().catch(handleFailure));
 
   // Most list changes affect no reminder, and planning takes time proportional to all birthdays.
   function handleListChange(): void {
@@ -96,7 +104,7 @@ export function createReminderService(
   }
 
   function requestPermission(): Promise<void> {
-    return scheduler.requestPermission().then(syncNotifications, reportFailure);
+    return scheduler.requestPermission().then(syncNotifications, handleFailure);
   }
 
   for (const listStore of listStores) listStore.subscribe(handleListChange);
@@ -109,9 +117,7 @@ export function createReminderService(
     store,
     syncNotifications,
     requestPermission,
-    invalidateSchedule() {
-      isFullScheduleDue = true;
-    },
+    invalidateSchedule,
     async sendTestNotification() {
       await requestPermission();
       if ((await scheduler.getPermission()) !== 'granted') return { status: 'denied' };

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import type { NotificationPermission } from '@/interfaces/NotificationScheduler';
+import type { Permission } from '@/interfaces/Permission';
 import { createTestServices } from '@test/support/createTestDevice';
 import { renderApp } from '@test/support/renderApp';
 import { flushEffects, openTab, pressButton, runInApp } from '@test/support/userActions';
 
-async function renderReminders(
-  reminderTimes: string[],
-  permission: NotificationPermission = 'granted',
-) {
+async function renderReminders(reminderTimes: string[], permission: Permission = 'granted') {
   const services = await createTestServices();
   const schedulerStore = services.device.fakes.notificationScheduler.store;
   schedulerStore.setState({ permission });

@@ -97,12 +97,28 @@ test('restores a future reminder when its item is unchecked', async () => {
   expect(await getPendingRequests(scheduler)).toHaveLength(1);
 });
 
+test('cancels the reminder of a deleted item', async () => {
+  const { scheduler, listItems, item } = await createListWithReminders();
+
+  listItems.deleteItems(item.listId, [item.id]);
+
+  expect(await getPendingRequests(scheduler)).toEqual([]);
+});
+
 test('cancels the reminders of a deleted list', async () => {
   const { scheduler, lists, list } = await createListWithReminders();
 
   lists.deleteList(list.id);
 
   expect(await getPendingRequests(scheduler)).toEqual([]);
+});
+
+test('updates the title when the item is renamed', async () => {
+  const { scheduler, listItems, item } = await createListWithReminders();
+
+  listItems.updateItem(item, { name: 'Sparklers' });
+
+  expect(await getPendingRequests(scheduler)).toMatchObject([{ title: 'Sparklers' }]);
 });
 
 test('updates the text when the list is renamed', async () => {
@@ -184,6 +200,27 @@ test('reports a scheduling failure', async () => {
   await reminders.syncNotifications();
 
   expect(reminders.store.getState().hasSyncFailed).toBe(true);
+});
+
+test('a retry schedules a failed request that Android lists as pending', async () => {
+  const { scheduler, reminders } = await createListWithReminders();
+  scheduler.store.setState({ isFailing: true, pendingRequests: [] });
+  await reminders.syncNotifications();
+  const scheduleRequest = jest.spyOn(scheduler, 'scheduleRequest');
+
+  await reminders.syncNotifications();
+
+  expect(scheduleRequest).toHaveBeenCalledTimes(1);
+});
+
+test('the plan includes a reminder that could not be scheduled', async () => {
+  const { scheduler, reminders, listItems, list } = await createListWithReminders([]);
+  scheduler.store.setState({ isFailing: true });
+
+  listItems.addItems(list.id, [{ name: 'Cake', reminderAt: REMINDER_AT }]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(reminders.store.getState().plannedRequests).toMatchObject([{ title: 'Cake' }]);
 });
 
 test('a synchronisation leaves the test notification pending', async () => {
