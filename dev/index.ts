@@ -1,3 +1,4 @@
+import { registerBackgroundTask } from '@/adapters/registerBackgroundTask';
 import { registerApp } from '@/registerApp';
 import { createServicesLoader } from '@/services/createServicesLoader';
 import { registerWidgets } from '@/widgets/registerWidgets';
@@ -19,5 +20,8 @@ const environmentPromise = loadEnvironment();
 const loadServices = createServicesLoader(environmentPromise.then(({ adapters }) => adapters));
 
 registerApp(loadServices);
-if (Platform.OS !== 'web') registerWidgets(loadServices);
+if (Platform.OS !== 'web') {
+  registerWidgets(loadServices);
+  registerBackgroundTask(loadServices);
+}
 void environmentPromise.then(({ startTools }) => startTools(loadServices));

@@ -1,7 +1,6 @@
 import { clear, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
-import type { StoreApi } from 'zustand/vanilla';
 
 import { createSqlJsDatabase, type SqlJsDatabase } from '@dev/sqlite/createSqlJsDatabase';
 
@@ -22,13 +21,6 @@ export async function loadPersistedDatabase(): Promise<SqlJsDatabase> {
     });
   });
   return sqlite;
-}
-
-/** Keeps a fake's JSON state across reloads. */
-export function persistStore<State>(name: string, store: StoreApi<State>): void {
-  const key = `tuckbox.${name}`;
-  store.setState(JSON.parse(localStorage.getItem(key) ?? '{}'));
-  store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
 }
 
 export async function resetBrowserStorage(): Promise<void> {

@@ -1,11 +1,12 @@
 import type { DevEnvironment } from '@dev/DevEnvironment';
 import { createFakeAdSlot } from '@dev/fakes/createFakeAdSlot';
 import { createFakes } from '@dev/fakes/createFakes';
+import { persistStore } from '@dev/fakes/persistStore';
 import { mountPanel } from '@dev/panel/mountPanel';
 
 import { browserCryptoProvider } from './browserCryptoProvider';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { loadPersistedDatabase, persistStore } from './browserStorage';
+import { loadPersistedDatabase } from './browserStorage';
 import { chooseBrowserFile } from './chooseBrowserFile';
 import { connectBackupFakes } from './connectBackupFakes';
 import { connectBrowserEvents } from './connectBrowserEvents';

@@ -6,6 +6,7 @@ interface LatestCalls {
   isScreenProtected?: boolean;
   openedSettings?: 'app' | 'security' | 'exactAlarm';
   openedUrl?: string;
+  nativeAppearance?: string;
   sharedText?: string;
   copiedText?: string;
   /** Null after the secret was cleared. */
@@ -20,6 +21,7 @@ export interface RecordingFakes extends Pick<
   | 'openWebPage'
   | 'screenProtection'
   | 'secureClipboard'
+  | 'setNativeAppearance'
   | 'systemSettings'
   | 'textSharing'
 > {
@@ -33,6 +35,7 @@ export function createRecordingFakes(): RecordingFakes {
     latestCalls,
     deleteTemporaryFiles: async () => latestCalls.setState({ hasDeletedTemporaryFiles: true }),
     openWebPage: async (openedUrl) => latestCalls.setState({ openedUrl }),
+    setNativeAppearance: (nativeAppearance) => latestCalls.setState({ nativeAppearance }),
     haptics: {
       playImpact: () => latestCalls.setState({ haptic: 'impact' }),
       playNotification: (haptic) => latestCalls.setState({ haptic }),

@@ -18,6 +18,7 @@ import { quickCryptoProvider } from './quickCryptoProvider';
 import { camera } from './scan/camera';
 import { photoPicker } from './scan/photoPicker';
 import { textRecognizer } from './scan/textRecognizer';
+import { setNativeAppearance } from './setNativeAppearance';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { systemSettings } from './systemSettings';
 import { textSharing } from './textSharing';
@@ -32,6 +33,7 @@ export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing' | 'd
     openDatabase,
     deleteTemporaryFiles,
     openWebPage: (url) => Linking.openURL(url),
+    setNativeAppearance,
     appLifecycle,
     appVersion: getAppVersion(),
     backButton,

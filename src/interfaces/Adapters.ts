@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Database } from '@/database/Database';
+import type { Preferences } from '@/schemas/settings';
 
 import type { AdSlot } from './AdSlot';
 import type { Billing } from './Billing';
@@ -33,6 +34,8 @@ export interface Adapters {
   deleteTemporaryFiles: () => Promise<void>;
   /** Opens an http or https `url` in the phone's browser. */
   openWebPage: (url: string) => Promise<void>;
+  /** Sets the colour scheme of native views, such as the date picker and the iOS keyboard. */
+  setNativeAppearance: (appearance: Preferences['appearance']) => void;
   /** Null when no ad vendor is connected. */
   adSlot: AdSlot | null;
   /** Null when no billing vendor is connected. */

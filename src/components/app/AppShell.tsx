@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -53,6 +53,10 @@ interface LoadedShellProps {
 
 function LoadedShell({ services, children }: LoadedShellProps): ReactNode {
   const appearance = useStoreState(services.preferences.store, (state) => state.appearance);
+
+  // Android resets the native appearance for each new activity, so each root applies it.
+  useEffect(() => services.adapters.setNativeAppearance(appearance), [services, appearance]);
+
   return (
     <ServicesContext value={services}>
       <ThemeProvider appearance={appearance}>

@@ -17,6 +17,8 @@ export interface BackupService extends DriveOperations, BackupOperations, Restor
   /** Records the choice to back up without the vault, so the omission raises no alert. */
   acceptVaultOmission: () => void;
   hasEarlierPassphrase: (backup: BackupSummary) => boolean;
+  /** Resolves when the drive operations in progress have settled. Starts none. */
+  waitUntilIdle: () => Promise<void>;
 }
 
 /** Calls `listener` once when the passphrase differs from the one in the last backup. */
@@ -54,6 +56,7 @@ export function createBackupService(
     countLocalData: () => countLocalData(database),
     isPassphraseNeeded: () => !vault.store.getState().hasPassphrase && vault.countEntries() > 0,
     acceptVaultOmission: () => session.recordOutcome({ isVaultOmissionAccepted: true }),
+    waitUntilIdle: () => session.enqueueTask(() => Promise.resolve()),
     hasEarlierPassphrase: ({ isFromThisInstallation, vaultSalt }) =>
       isFromThisInstallation && vaultSalt !== null && vaultSalt !== readVaultSalt(context),
   };
