@@ -101,6 +101,7 @@ export const scenarios: Scenario[] = [
       await context.page.getByText('Looking for backups…').scrollIntoViewIfNeeded();
       await captureScreen('backup-loading');
       await context.page.getByText('Drive connected').waitFor();
+      await pressButton('Back');
       await pressButton('Back up now');
       await captureScreen('backup-progress');
     },

@@ -2,8 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
-import type { BackupSummary } from '@/schemas/backupState';
+import type { BackupSummary, DriveState } from '@/schemas/backupState';
 import type { RefreshResult } from '@/services/backup/createDriveOperations';
+
+interface ListingResponse {
+  directory: DriveState['directory'];
+  result: RefreshResult;
+}
 
 interface DriveListing {
   backups: BackupSummary[];
@@ -17,18 +22,18 @@ export function useDriveListing(): DriveListing {
   const { backup } = useServices();
   const { backups, directory, failure } = useStoreState(backup.store, (state) => state);
   const lastBackupAt = useStoreState(backup.store, (state) => state.lastBackup?.createdAt);
-  const [result, setResult] = useState<RefreshResult | null>(null);
+  const [response, setResponse] = useState<ListingResponse | null>(null);
 
   useEffect(() => {
-    void backup.refreshBackups().then(setResult);
+    void backup.refreshBackups().then((result) => setResponse({ directory, result }));
   }, [backup, directory, failure, lastBackupAt]);
 
   return {
     backups,
-    result,
+    result: response?.directory === directory ? response.result : null,
     retryListing() {
-      setResult(null);
-      void backup.refreshBackups().then(setResult);
+      setResponse(null);
+      void backup.refreshBackups().then((result) => setResponse({ directory, result }));
     },
   };
 }

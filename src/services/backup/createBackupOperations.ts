@@ -81,7 +81,11 @@ export function createBackupOperations(context: BackupContext): BackupOperations
 
   return {
     progressStore,
-    runBackup: () => session.enqueueTask(() => runBackup('manual')),
+    runBackup() {
+      // The backup can wait behind a slow listing, and the tap needs a response before then.
+      if (progressStore.getState().step === null) reportStep('preparing');
+      return session.enqueueTask(() => runBackup('manual'));
+    },
     runDueBackup: createCoalescedTask(() => session.enqueueTask(runDueBackup)),
     async shareBackupFile() {
       const { name, bytes } = serializeBackup(context);

@@ -75,6 +75,16 @@ describe('the drive', () => {
     expect(getDriveBackups(services)).toHaveLength(1);
   });
 
+  test('another directory is shown as loading until it has been listed', async () => {
+    const { device } = await renderBackupScreen(await createBackedUpServices());
+    device.fakes.driveStore.store.setState({ pickerResponse: 'phoneStorage' });
+    jest.spyOn(device.fakes.driveStore, 'list').mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Choose another folder');
+
+    expect(screen.getByText('Looking for backups…')).toBeOnTheScreen();
+  });
+
   test('a backup that cannot be downloaded shows the cause', async () => {
     const services = await renderBackupScreen(await createBackedUpServices());
     setDriveCondition(services, 'offline');

@@ -209,12 +209,23 @@ describe('failures', () => {
   });
 });
 
+test('a backup that waits behind a listing reports progress at once', async () => {
+  const services = await createConnectedServices();
+  setDriveCondition(services, 'slow');
+  void services.backup.refreshBackups();
+
+  void services.backup.runBackup();
+
+  expect(services.backup.progressStore.getState().step).toBe('preparing');
+});
+
 test('simultaneous backups run one after the other', async () => {
   const { backup } = await createConnectedServices();
+  const runs = [backup.runBackup(), backup.runBackup()];
   const steps = [];
   backup.progressStore.subscribe(() => steps.push(backup.progressStore.getState().step));
 
-  await Promise.all([backup.runBackup(), backup.runBackup()]);
+  await Promise.all(runs);
 
   const expectedSteps = ['preparing', 'writing', 'verifying', 'pruning', null];
   expect(steps).toEqual([...expectedSteps, ...expectedSteps]);
