@@ -56,6 +56,20 @@ test('consecutive drags in a scrolled list move the dragged rows', async ({ page
   await expect.poll(() => getItemNames(page)).toEqual([...'ABCDEFGHIJKLMNOPQRUSVTWXYZ']);
 });
 
+test('a drag to the bottom edge scrolls, also after a drag that moved nothing', async ({
+  page,
+}) => {
+  const { getControl } = await openListWithItems(page, LETTERS);
+  await getControl('button', 'Reorder C').click({ delay: 300 });
+  await getControl('button', 'Reorder P').hover();
+
+  await page.mouse.down();
+  await page.clock.runFor(300);
+  await page.mouse.move(346, 800, { steps: 20 });
+
+  await expect(getControl('checkbox', 'Z')).toBeInViewport();
+});
+
 test('a drag passes a hidden checked item', async ({ page }) => {
   const driver = await openListWithItems(page, ['Milk', 'Bread', 'Eggs']);
   await driver.pressControl('checkbox', 'Bread');

@@ -82,7 +82,7 @@ export const scenarios: Scenario[] = [
     async runSteps({ captureScreen, getControl, page, pressButton }) {
       await pressButton(/^Weekly/);
       const target = await getControl('button', 'Reorder Bread').boundingBox();
-      await getControl('button', 'Reorder Birthday candles').hover();
+      await getControl('button', 'Reorder Avocados').hover();
       await page.mouse.down();
       if (target) await page.mouse.move(target.x, target.y + 15, { steps: 20 });
       await captureScreen('lists-drag');
