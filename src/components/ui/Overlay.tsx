@@ -20,12 +20,13 @@ import { OverlayPortal } from './OverlayHost';
 interface OverlayProps {
   /** Called for a tap on the backdrop, Android's back action and VoiceOver's escape gesture. */
   onDismiss: () => void;
+  isBackdropClear?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A modal layer with a backdrop. It is open while mounted, and shown while its screen has focus. */
-export function Overlay({ onDismiss, style, children }: OverlayProps): ReactNode {
+export function Overlay({ onDismiss, ...backdropProps }: OverlayProps): ReactNode {
   const { backButton } = useServices().adapters;
   const isScreenFocused = useIsFocused();
   const dismissOverlay = useEffectEvent(onDismiss);
@@ -40,20 +41,20 @@ export function Overlay({ onDismiss, style, children }: OverlayProps): ReactNode
 
   return (
     <OverlayPortal isVisible={isScreenFocused}>
-      <OverlayBackdrop onDismiss={onDismiss} style={style}>
-        {children}
-      </OverlayBackdrop>
+      <OverlayBackdrop onDismiss={onDismiss} {...backdropProps} />
     </OverlayPortal>
   );
 }
 
-function OverlayBackdrop({ onDismiss, style, children }: OverlayProps): ReactNode {
+function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const progress = useEntranceProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+      {!isBackdropClear && (
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+      )}
       <View onAccessibilityEscape={onDismiss} style={[styles.fill, style]}>
         <Pressable
           role="button"

@@ -23,6 +23,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Asks for confirmation before a dismissal calls `onClose`. */
   hasUnsavedChanges?: boolean;
+  /** Leaves the content behind the sheet undimmed. */
+  isBackdropClear?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ interface SheetProps {
 /** A bottom sheet that is open while mounted. */
 export function Sheet({
   hasUnsavedChanges = false,
+  isBackdropClear,
   onClose,
   ...panelProps
 }: SheetProps): ReactNode {
@@ -41,6 +44,7 @@ export function Sheet({
     <>
       <Overlay
         onDismiss={requestClose}
+        isBackdropClear={isBackdropClear}
         style={[styles.overlay, { paddingTop: insets.top + SPACING.xxl }]}
       >
         <SheetPanel {...panelProps} onClose={requestClose} />
