@@ -37,6 +37,11 @@ interface CryptoLibrary<Bytes> {
   randomUUID(): string;
 }
 
+// Expo modules on iOS identify a typed array by its constructor's name, and crash on "Buffer".
+function createPlainView(bytes: Uint8Array): Uint8Array {
+  return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
 export function createCryptoProvider<
   Bytes extends Uint8Array & { toString(encoding: 'utf8' | 'base64'): string },
 >(library: CryptoLibrary<Bytes>): CryptoProvider {
@@ -45,7 +50,7 @@ export function createCryptoProvider<
   }
 
   return {
-    getRandomBytes: (byteCount) => library.randomBytes(byteCount),
+    getRandomBytes: (byteCount) => createPlainView(library.randomBytes(byteCount)),
     createUuid: () => library.randomUUID(),
     encrypt(plaintext, { key, iv, associatedData }) {
       const cipher = library.createCipheriv(ALGORITHM, key, iv);
@@ -69,15 +74,15 @@ export function createCryptoProvider<
       } catch {
         return null;
       }
-      return plaintext;
+      return createPlainView(plaintext);
     },
     deriveKey: (passphrase, salt, iterationCount) =>
       new Promise((resolve, reject) => {
         library.pbkdf2(passphrase, salt, iterationCount, KEY_BYTE_COUNT, 'sha256', (error, key) =>
-          key ? resolve(key) : reject(error),
+          key ? resolve(createPlainView(key)) : reject(error),
         );
       }),
-    convertTextToBytes: (text, encoding) => library.Buffer.from(text, encoding),
+    convertTextToBytes: (text, encoding) => createPlainView(library.Buffer.from(text, encoding)),
     convertBytesToText: (bytes, encoding) => createBufferView(bytes).toString(encoding),
   };
 }

@@ -4,6 +4,7 @@ export interface CipherParameters {
   associatedData?: string;
 }
 
+/** Bytes are returned as a plain Uint8Array, never as a subclass such as Buffer. */
 export interface CryptoProvider {
   getRandomBytes: (byteCount: number) => Uint8Array;
   createUuid: () => string;

@@ -42,3 +42,15 @@ test.each([
     ).toBe(expectedKey);
   },
 );
+
+test.each([
+  ['getRandomBytes', [12]],
+  ['encrypt', [new Uint8Array(16), ZERO_PARAMETERS]],
+  ['decrypt', [Buffer.from(ZERO_BLOCK_CIPHER, 'hex'), ZERO_PARAMETERS]],
+  ['deriveKey', ['passwd', new Uint8Array(16), 1]],
+  ['convertTextToBytes', ['text', 'utf8']],
+])('%s returns a plain Uint8Array, not a Buffer', async (methodName, parameters) => {
+  const bytes = await nodeCryptoProvider[methodName](...parameters);
+
+  expect(bytes.constructor.name).toBe('Uint8Array');
+});
