@@ -19,7 +19,8 @@ export function createClipboardService({
   function clearSecret(): void {
     clearTimeout(clearTimer);
     expiresAtMs = Infinity;
-    void secureClipboard.clearSecret();
+    // After a failure the system's own clearing still applies, so there is nothing to report.
+    secureClipboard.clearSecret().catch(() => undefined);
   }
 
   appLifecycle.subscribe('resume', () => {
