@@ -32,14 +32,15 @@ export function createDraftStorage(
 
   function persistDrafts(): void {
     const { isUnlocked, drafts } = store.getState();
-    if (!isUnlocked || !hasChanges) return;
-    unwrittenDrafts = getDataCipher().encryptJson(drafts, 'draft');
+    if (isUnlocked && hasChanges) unwrittenDrafts = getDataCipher().encryptJson(drafts, 'draft');
+    hasChanges = false;
+    if (!unwrittenDrafts) return;
     try {
       writeSecret(database, 'draft', unwrittenDrafts);
       unwrittenDrafts = null;
-      hasChanges = false;
     } catch {
-      // A full disk must not prevent the lock. The ciphertext stays in memory for the next unlock.
+      // A full disk must not prevent the lock. The ciphertext stays in memory, where an unlock reads
+      // it, until a later call writes it.
     }
   }
 

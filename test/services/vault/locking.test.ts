@@ -80,3 +80,17 @@ test('a lock during key derivation leaves the passphrase unset', async () => {
   expect(await result).toEqual({ status: 'locked' });
   expect(vault.readRecoveryBlock()).toBeNull();
 });
+
+test('a draft that a full disk refused is stored once there is space', async () => {
+  const { vault, device } = await createUnlockedVault();
+  vault.setDraft(DRAFT);
+  device.sqlite.store.setState({ isDiskFull: true });
+  vault.lock();
+  device.sqlite.store.setState({ isDiskFull: false });
+
+  device.fakes.appLifecycle.emitEvent('background');
+
+  const restarted = await createTestServices(device);
+  await restarted.vault.unlock();
+  expect(restarted.vault.store.getState().drafts).toEqual([DRAFT]);
+});
