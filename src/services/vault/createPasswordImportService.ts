@@ -37,6 +37,8 @@ export interface PasswordImportService {
 }
 
 function decodeUtf8(bytes: Uint8Array): string | null {
+  // ASCII text in UTF-16 without a byte-order mark is valid UTF-8 with a NUL in every other byte.
+  if (bytes[0] === 0 || bytes[1] === 0) return null;
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

@@ -53,6 +53,7 @@ test('a full disk imports nothing and keeps the preview', async () => {
 test.each([
   [/isn’t UTF-8/, Buffer.from('name,password\nCafé,pw', 'latin1')],
   [/isn’t UTF-8/, Buffer.from('\uFEFFname,password\nMail,pw', 'utf16le')],
+  [/isn’t UTF-8/, Buffer.from('name,password\nMail,pw', 'utf16le')],
   [/larger than 20 MB/, Buffer.alloc(20 * 1024 * 1024 + 1)],
   [/no password column/, Buffer.from('name,phone\nSam,123')],
   [/nothing below it/, Buffer.from('name,password\n')],

@@ -80,6 +80,16 @@ test('keeps custom fields, unknown columns and the folder in the notes', () => {
   expect(entries[0].notes).toBe('Old account\npin: 42\nTags: urgent\nFolder: Work');
 });
 
+test('keeps the further addresses of a Bitwarden login in the notes', () => {
+  const { entries } = parsePasswordCsv(
+    `${BITWARDEN_HEADER}\n,,login,Mail,,,0,"https://mail.test/a,b,androidapp://test.mail",sam,pw,`,
+  );
+
+  expect(entries).toMatchObject([
+    { website: 'https://mail.test/a,b', notes: 'Website: androidapp://test.mail' },
+  ]);
+});
+
 test.each([
   ['browserAccount', 'url,username,password\nchrome://FirefoxAccounts,abc,token'],
   ['recycleBin', `${KEEPASS_HEADER}\nRoot/Recycle Bin/Old,Mail,sam,pw`],

@@ -1,6 +1,7 @@
 import type { ItemGroup } from '@/components/ui/GroupedList';
 import type { IconName } from '@/components/ui/Icon';
 import type { TintName } from '@/constants/theme';
+import { VAULT_ENTRY_TYPE_DETAILS } from '@/constants/vaultEntryTypes';
 import type { VaultEntryInput } from '@/schemas/vault';
 import type { EntryPartition } from '@/utils/vault/import/partitionImportedEntries';
 import type { SkippedRow, SkipReason } from '@/utils/vault/parsePasswordCsv';
@@ -13,12 +14,6 @@ interface PreviewRow {
   tint: TintName;
 }
 
-const ENTRY_TYPES = {
-  login: { icon: 'key', label: 'Login' },
-  bank: { icon: 'card', label: 'Bank account' },
-  note: { icon: 'document-lock', label: 'Secure note' },
-} as const;
-
 const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   browserAccount: 'Firefox’s own sync account',
   recycleBin: 'in the recycle bin',
@@ -28,7 +23,7 @@ const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
 
 function createEntryRows(entries: VaultEntryInput[], tint: TintName): PreviewRow[] {
   return entries.map((entry, index) => {
-    const { icon, label } = ENTRY_TYPES[entry.type];
+    const { icon, label } = VAULT_ENTRY_TYPE_DETAILS[entry.type];
     const subtitle = (entry.type === 'login' && entry.username) || label;
     return { key: `${tint}-${index}`, title: entry.title, subtitle, icon, tint };
   });

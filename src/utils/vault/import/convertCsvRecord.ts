@@ -6,6 +6,12 @@ import type { CsvRecord } from './csvColumns';
 
 const LASTPASS_NOTE_URL = 'http://sn';
 const KEEPASS_ROOT_GROUP_PATTERN = /^Root(\/|$)/;
+// Bitwarden joins the addresses of one login with commas.
+const URL_SEPARATOR_PATTERN = /,(?=(?:https?|androidapp|iosapp):\/\/)/;
+
+function getUrls({ getValue }: CsvRecord): string[] {
+  return getValue('website').trim().split(URL_SEPARATOR_PATTERN);
+}
 
 // URL rejects or empties the broken and app-specific addresses that exports contain.
 function getHost(website: string): string {
@@ -17,8 +23,9 @@ function normalizeLineEndings(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
-function createUntitledEntry({ getValue }: CsvRecord): VaultEntryInput {
-  const url = getValue('website').trim();
+function createUntitledEntry(record: CsvRecord): VaultEntryInput {
+  const { getValue } = record;
+  const [url = ''] = getUrls(record);
   const notes = normalizeLineEndings(getValue('notes'));
   const loginFields = {
     website: url === LASTPASS_NOTE_URL ? '' : url,
@@ -33,8 +40,9 @@ function createUntitledEntry({ getValue }: CsvRecord): VaultEntryInput {
   return { ...EMPTY_VAULT_ENTRIES.login, ...loginFields, notes };
 }
 
-export function getRecordTitle({ getValue }: CsvRecord): string {
-  const url = getValue('website').trim();
+export function getRecordTitle(record: CsvRecord): string {
+  const { getValue } = record;
+  const [url = ''] = getUrls(record);
   const host = url === LASTPASS_NOTE_URL ? '' : getHost(url).trim();
   return getValue('title').trim() || host || getValue('username').trim() || 'Untitled';
 }
@@ -43,8 +51,10 @@ export function getRecordTitle({ getValue }: CsvRecord): string {
 export function convertCsvRecord(record: CsvRecord): VaultEntryInput {
   const entry = createUntitledEntry(record);
   const group = record.getValue('group').trim().replace(KEEPASS_ROOT_GROUP_PATTERN, '');
+  const otherUrls = getUrls(record).slice(1);
   const noteLines = [
     entry.notes,
+    ...otherUrls.map((url) => `Website: ${url}`),
     record.getValue('customFields'),
     ...record.extraLines,
     group && `Folder: ${group}`,

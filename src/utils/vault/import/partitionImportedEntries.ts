@@ -1,3 +1,4 @@
+import { VAULT_FIELD_LABELS } from '@/constants/vaultFieldLabels';
 import type { VaultEntryInput } from '@/schemas/vault';
 
 export interface EntryPartition {
@@ -5,28 +6,10 @@ export interface EntryPartition {
   duplicateEntries: VaultEntryInput[];
 }
 
-function getContentFields(entry: VaultEntryInput): string[] {
-  switch (entry.type) {
-    case 'login':
-      return [entry.website, entry.username, entry.password, entry.otpSecret];
-    case 'bank':
-      return [
-        entry.bankName,
-        entry.holder,
-        entry.accountNumber,
-        entry.sortOrRouting,
-        entry.iban,
-        entry.cardNumber,
-        entry.expiry,
-        entry.pin,
-      ];
-    case 'note':
-      return [];
-  }
-}
+const CONTENT_FIELD_NAMES = ['type', ...Object.keys(VAULT_FIELD_LABELS)];
 
 function getContentKey(entry: VaultEntryInput): string {
-  return JSON.stringify([entry.title, entry.notes, ...getContentFields(entry)]);
+  return JSON.stringify(entry, CONTENT_FIELD_NAMES);
 }
 
 /** An entry is a duplicate only when every field is equal, so omitting it loses nothing. */
