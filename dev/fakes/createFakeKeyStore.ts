@@ -31,7 +31,7 @@ export interface FakeKeyStore extends KeyStore {
   removeScreenLock: () => void;
 }
 
-/** Follows Android, where every write prompts and an invalidated biometric key reads as missing. */
+/** Follows Android, where every write prompts and a lost biometric key fails without a prompt. */
 export function createFakeKeyStore(): FakeKeyStore {
   const store = createStore<FakeKeyStoreState>(() => ({
     deviceSecurity: 'biometric',
@@ -70,10 +70,10 @@ export function createFakeKeyStore(): FakeKeyStore {
     return {
       async readKey(alias) {
         const base64Key = store.getState().keys[slotName][alias];
-        if (!base64Key && slotName === 'biometric') return { status: 'missing' };
+        if (!base64Key && slotName === 'biometric') return { status: 'failed' };
         const result = await authenticateUser(slotName);
         if (result.status !== 'success') return result;
-        return base64Key ? { status: 'success', base64Key } : { status: 'missing' };
+        return base64Key ? { status: 'success', base64Key } : { status: 'failed' };
       },
       async writeKey(alias, base64Key) {
         const result = await authenticateUser(slotName);

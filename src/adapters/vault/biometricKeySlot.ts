@@ -2,6 +2,10 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { KeySlot, KeyStoreFailure } from '@/interfaces/KeyStore';
 
+// expo-secure-store has no error codes. Android's code 5 is a prompt that the system dismissed,
+// for example because the user left the app.
+const CANCELLATION_MESSAGE_PATTERN = /User canceled|Timeout\.|\(code: 5\)/;
+
 function createOptions(alias: string, promptText?: string): SecureStore.SecureStoreOptions {
   return {
     // Android keeps one keystore key per service, so each alias gets a key of its own.
@@ -12,9 +16,8 @@ function createOptions(alias: string, promptText?: string): SecureStore.SecureSt
   };
 }
 
-// expo-secure-store has no error code for a cancellation; both platforms use this phrase.
 function convertError(error: unknown): KeyStoreFailure {
-  return String(error).includes('User canceled') ? { status: 'cancelled' } : { status: 'failed' };
+  return { status: CANCELLATION_MESSAGE_PATTERN.test(String(error)) ? 'cancelled' : 'failed' };
 }
 
 export const biometricKeySlot: KeySlot = {
@@ -22,7 +25,7 @@ export const biometricKeySlot: KeySlot = {
     try {
       const options = createOptions(alias, 'Unlock your vault');
       const base64Key = await SecureStore.getItemAsync(alias, options);
-      return base64Key === null ? { status: 'missing' } : { status: 'success', base64Key };
+      return base64Key === null ? { status: 'failed' } : { status: 'success', base64Key };
     } catch (error) {
       return convertError(error);
     }

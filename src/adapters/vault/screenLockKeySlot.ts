@@ -1,4 +1,4 @@
-import { authenticateAsync } from 'expo-local-authentication';
+import { authenticateAsync, cancelAuthenticate } from 'expo-local-authentication';
 import { Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 
@@ -6,7 +6,7 @@ import type { KeySlot, KeyStoreFailure } from '@/interfaces/KeyStore';
 
 const PROMPT_TEXT = 'Unlock your vault';
 const ANDROID_11_API_LEVEL = 30;
-const CANCELLATION_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel'];
+const CANCELLATION_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel', 'timeout'];
 
 // Android below API 30 rejects a prompt that combines strong biometrics with the credential.
 function supportsCombinedPrompt(): boolean {
@@ -31,6 +31,8 @@ function createOptions(alias: string): Keychain.SetOptions {
  * phone, and iOS writes without a prompt. Both therefore need an explicit one.
  */
 async function authenticateUser(): Promise<{ status: 'success' } | KeyStoreFailure> {
+  // An Android prompt requested in the background never settles, and blocks all later ones.
+  if (Platform.OS === 'android') await cancelAuthenticate();
   const result = await authenticateAsync({
     promptMessage: PROMPT_TEXT,
     biometricsSecurityLevel: supportsCombinedPrompt() ? 'strong' : 'weak',
@@ -39,14 +41,10 @@ async function authenticateUser(): Promise<{ status: 'success' } | KeyStoreFailu
   return { status: CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed' };
 }
 
-function hasErrorCode(error: unknown, code: Keychain.ERROR_CODE): boolean {
-  return error instanceof Error && 'code' in error && error.code === code;
-}
-
 function convertError(error: unknown): KeyStoreFailure {
-  return {
-    status: hasErrorCode(error, Keychain.ERROR_CODE.AUTH_CANCELED) ? 'cancelled' : 'failed',
-  };
+  const isCancelled =
+    error instanceof Error && 'code' in error && error.code === Keychain.ERROR_CODE.AUTH_CANCELED;
+  return { status: isCancelled ? 'cancelled' : 'failed' };
 }
 
 export const screenLockKeySlot: KeySlot = {
@@ -58,10 +56,9 @@ export const screenLockKeySlot: KeySlot = {
         if (authentication.status !== 'success') return authentication;
       }
       const credentials = await Keychain.getGenericPassword(createOptions(alias));
-      if (!credentials) return { status: 'missing' };
+      if (!credentials) return { status: 'failed' };
       return { status: 'success', base64Key: credentials.password };
     } catch (error) {
-      if (hasErrorCode(error, Keychain.ERROR_CODE.AUTH_INVALIDATED)) return { status: 'missing' };
       return convertError(error);
     }
   },

@@ -19,7 +19,10 @@ export function useVaultUnlock(): VaultUnlock {
   const { vault, adapters } = useServices();
   const { keyStore, appLifecycle, haptics } = adapters;
   const isFocused = useIsFocused();
-  const { isUnlocking, isPromptDue, lastStatus } = useStoreState(vault.lockStore, (state) => state);
+  const { isUnlocking, isPromptDue, unlockFailure } = useStoreState(
+    vault.lockStore,
+    (state) => state,
+  );
   const [security, setSecurity] = useState<DeviceSecurity | null>(null);
 
   function unlockVault(preferredSlot?: KeySlotName): void {
@@ -30,8 +33,8 @@ export function useVaultUnlock(): VaultUnlock {
 
   function getStatus(): LockViewStatus {
     if (security === 'none') return 'noScreenLock';
-    if (lastStatus === 'failed' || lastStatus === 'wrongPassphrase') return 'keyUnavailable';
-    return lastStatus === 'error' ? 'error' : 'locked';
+    if (unlockFailure === 'failed') return 'keyUnavailable';
+    return unlockFailure ?? 'locked';
   }
 
   const showPrompt = useEffectEvent(() => unlockVault());

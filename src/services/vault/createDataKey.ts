@@ -2,7 +2,7 @@ import { KEY_BYTE_COUNT } from '@/constants/crypto';
 import { vaultKeySlotsTable, vaultSecretsTable, vaultsTable } from '@/database/tables/vault';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { type DataKeyResult, deleteReplacedKeys, readKeySlotRows, wrapDataKey } from './keySlots';
+import { type DataKeyResult, deleteWrappingKeys, readKeySlotRows, wrapDataKey } from './keySlots';
 
 interface DataKeyOptions {
   vaultId: string;
@@ -32,7 +32,7 @@ export async function createDataKey(
     if (biometricResult.status === 'success') newRows.push(biometricResult.row);
   }
   if (isAborted()) {
-    await deleteReplacedKeys(context, newRows);
+    await deleteWrappingKeys(context, newRows);
     return { status: 'cancelled' };
   }
 
@@ -48,6 +48,6 @@ export async function createDataKey(
     database.insert(vaultKeySlotsTable).values(newRows).run();
     writeContent(dataKey);
   });
-  await deleteReplacedKeys(context, replacedRows);
+  await deleteWrappingKeys(context, replacedRows);
   return { status: 'success', dataKey };
 }

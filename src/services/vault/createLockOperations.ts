@@ -33,14 +33,15 @@ type LockReason = 'user' | 'navigation' | 'timeout';
 
 interface LockState {
   isUnlocking: boolean;
-  lastStatus: UnlockStatus | null;
+  /** The latest failure of `unlock`. A cancelled prompt or a failed recovery leaves it as it is. */
+  unlockFailure: 'failed' | 'error' | null;
   /** True when the next protected screen to have focus should prompt by itself. */
   isPromptDue: boolean;
   /** Null while the app is in the foreground. */
   backgroundSinceMs: number | null;
 }
 
-/** The asynchronous operations never reject, and only one of them runs at a time. */
+/** The asynchronous operations never reject. One runs at a time, until it ends or `lock` aborts it. */
 export interface LockOperations {
   lockStore: ReadableStore<LockState>;
   unlock: (preferredSlot?: KeySlotName) => Promise<UnlockResult>;
@@ -61,15 +62,17 @@ export function createLockOperations(
   const { keyStore, appLifecycle } = context;
   const lockStore = createStore<LockState>(() => ({
     isUnlocking: false,
-    lastStatus: null,
+    unlockFailure: null,
     isPromptDue: true,
     backgroundSinceMs: null,
   }));
 
   const lockListeners: ((reason: LockReason) => void)[] = [];
 
-  async function openSessionFrom(getDataKey: DataKeySource): Promise<UnlockStatus> {
-    const isAborted = session.createAbortCheck();
+  async function openSessionFrom(
+    getDataKey: DataKeySource,
+    isAborted: () => boolean,
+  ): Promise<UnlockStatus> {
     const security = await keyStore.getDeviceSecurity();
     if (security === 'none') return 'noScreenLock';
     const result = await getDataKey({ hasBiometrics: security === 'biometric', isAborted });
@@ -86,8 +89,19 @@ export function createLockOperations(
     if (session.store.getState().isUnlocked) return { status: 'success' };
     if (lockStore.getState().isUnlocking) return { status: 'cancelled' };
     lockStore.setState({ isUnlocking: true, isPromptDue: false });
-    const status = await openSessionFrom(getDataKey).catch(() => 'error' as const);
-    lockStore.setState({ isUnlocking: false, lastStatus: status });
+    const isAborted = session.createAbortCheck();
+    const status = await openSessionFrom(getDataKey, isAborted).catch(() => 'error' as const);
+    if (isAborted()) return { status: 'cancelled' };
+    lockStore.setState({ isUnlocking: false });
+    if (status === 'success') lockStore.setState({ unlockFailure: null });
+    return { status };
+  }
+
+  async function unlockVault(preferredSlot: KeySlotName = 'biometric'): Promise<UnlockResult> {
+    const { status } = await runUnlock((attempt) =>
+      getKeyFromKeyStore(context, attempt, preferredSlot),
+    );
+    if (status === 'failed' || status === 'error') lockStore.setState({ unlockFailure: status });
     return { status };
   }
 
@@ -95,8 +109,10 @@ export function createLockOperations(
     const wasUnlocked = session.store.getState().isUnlocked;
     drafts.persistDrafts();
     session.closeSession();
+    // An aborted attempt must not block the next one: an Android prompt may never settle.
+    lockStore.setState({ isUnlocking: false });
     if (reason === 'navigation' || (reason === 'timeout' && wasUnlocked)) {
-      lockStore.setState({ isPromptDue: true, lastStatus: null });
+      lockStore.setState({ isPromptDue: true, unlockFailure: null });
     }
     for (const listener of lockListeners) listener(reason);
   }
@@ -120,8 +136,7 @@ export function createLockOperations(
     lockStore,
     lock: lockVault,
     subscribeToLock: (listener) => void lockListeners.push(listener),
-    unlock: (preferredSlot = 'biometric') =>
-      runUnlock((attempt) => getKeyFromKeyStore(context, attempt, preferredSlot)),
+    unlock: unlockVault,
     recoverWithPassphrase: (passphrase) =>
       runUnlock((attempt) => createKeyFromRecoveryBlock(context, attempt, passphrase)),
     createNewVault: () => runUnlock((attempt) => createKeyForEmptyVault(context, attempt)),

@@ -33,7 +33,6 @@ export async function unwrapDataKey(
   row: KeySlotRow,
 ): Promise<DataKeyResult> {
   const result = await keyStore.slots[row.name].readKey(row.alias);
-  if (result.status === 'missing') return { status: 'failed' };
   if (result.status !== 'success') return result;
   const wrappingKey = cryptoProvider.convertTextToBytes(result.base64Key, 'base64');
   const dataKey = createVaultCipher(cryptoProvider, wrappingKey).decryptBytes(row, row.alias);
@@ -42,7 +41,7 @@ export async function unwrapDataKey(
 }
 
 /** A key that cannot be deleted is harmless, because no row refers to it any more. */
-export async function deleteReplacedKeys(
+export async function deleteWrappingKeys(
   { keyStore }: ServiceContext,
   rows: KeySlotRow[],
 ): Promise<void> {

@@ -4,7 +4,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 
 import {
   type DataKeyResult,
-  deleteReplacedKeys,
+  deleteWrappingKeys,
   readKeySlotRows,
   unwrapDataKey,
   wrapDataKey,
@@ -14,10 +14,13 @@ async function repairSlot(
   context: ServiceContext,
   name: KeySlotName,
   dataKey: Uint8Array,
+  isAborted: () => boolean,
 ): Promise<void> {
   const replacedRows = readKeySlotRows(context.database).filter((row) => row.name === name);
   const result = await wrapDataKey(context, name, dataKey);
   if (result.status !== 'success') return;
+  // After a lock, a later attempt may have replaced the data key.
+  if (isAborted()) return deleteWrappingKeys(context, [result.row]);
   try {
     context.database
       .insert(vaultKeySlotsTable)
@@ -26,9 +29,9 @@ async function repairSlot(
       .run();
   } catch {
     // A full disk must not prevent the unlock. The next unlock repeats the repair.
-    return deleteReplacedKeys(context, [result.row]);
+    return deleteWrappingKeys(context, [result.row]);
   }
-  return deleteReplacedKeys(context, replacedRows);
+  return deleteWrappingKeys(context, replacedRows);
 }
 
 /**
@@ -50,6 +53,6 @@ export async function readDataKey(
 
   const fallbackResult = await readDataKey(context, fallbackSlotNames, isAborted);
   if (fallbackResult.status === 'success' && !isAborted())
-    await repairSlot(context, slotName, fallbackResult.dataKey);
+    await repairSlot(context, slotName, fallbackResult.dataKey, isAborted);
   return fallbackResult;
 }

@@ -12,12 +12,13 @@ jest.mock('expo-secure-store', () => ({
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
 jest.mock('react-native-keychain', () => ({
   ACCESS_CONTROL: { BIOMETRY_ANY_OR_DEVICE_PASSCODE: 'BiometryAnyOrDevicePasscode' },
   ACCESSIBLE: { WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'AccessibleWhenUnlockedThisDeviceOnly' },
-  ERROR_CODE: { AUTH_CANCELED: 'E_AUTH_CANCELED', AUTH_INVALIDATED: 'E_AUTH_INVALIDATED' },
+  ERROR_CODE: { AUTH_CANCELED: 'E_AUTH_CANCELED' },
   STORAGE_TYPE: { AES_GCM: 'KeystoreAESGCM' },
   getGenericPassword: jest.fn(),
 }));
@@ -44,15 +45,17 @@ test.each([
   },
 );
 
-test('an invalidated biometric key reads as missing', async () => {
+test('an invalidated biometric key fails to read', async () => {
   jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
 
-  expect(await biometric.readKey('alias')).toEqual({ status: 'missing' });
+  expect(await biometric.readKey('alias')).toEqual({ status: 'failed' });
 });
 
 test.each([
   ['Could not Authenticate the user: User canceled the authentication. Cancel', 'cancelled'],
   ['User canceled the operation.', 'cancelled'],
+  ['Could not Authenticate the user: Unknown error (code: 5). Vorgang abgebrochen', 'cancelled'],
+  ['Could not Authenticate the user: Timeout. Zeitüberschreitung', 'cancelled'],
   ['Could not Authenticate the user: Lockout. Too many attempts', 'failed'],
 ])('the secure-store error "%s" is %s', async (message, status) => {
   jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error(message));
@@ -62,7 +65,7 @@ test.each([
 
 test.each([
   ['E_AUTH_CANCELED', 'cancelled'],
-  ['E_AUTH_INVALIDATED', 'missing'],
+  ['E_AUTH_INVALIDATED', 'failed'],
   ['E_INTERNAL_ERROR', 'failed'],
 ])('the keychain error %s is %s', async (code, status) => {
   jest
@@ -80,6 +83,28 @@ test('a cancelled screen-lock prompt does not read the keychain', async () => {
   await screenLock.readKey('alias');
 
   expect(Keychain.getGenericPassword).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['user_cancel', 'cancelled'],
+  ['timeout', 'cancelled'],
+  ['lockout', 'failed'],
+] as const)('the screen-lock prompt error %s is %s', async (error, status) => {
+  jest.mocked(LocalAuthentication.authenticateAsync).mockResolvedValue({ success: false, error });
+
+  expect(await screenLock.readKey('alias')).toEqual({ status });
+});
+
+test('a screen-lock prompt that never settled does not block the next one', async () => {
+  const authenticate = jest.mocked(LocalAuthentication.authenticateAsync);
+  authenticate.mockResolvedValue({ success: false, error: 'app_cancel' });
+  jest.mocked(LocalAuthentication.cancelAuthenticate).mockImplementationOnce(async () => {
+    authenticate.mockResolvedValue({ success: true });
+  });
+
+  await screenLock.readKey('alias');
+
+  expect(Keychain.getGenericPassword).toHaveBeenCalled();
 });
 
 test.each([

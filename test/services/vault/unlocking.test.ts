@@ -130,3 +130,31 @@ test('two simultaneous unlocks show one prompt', async () => {
 
   expect(keyStore.promptStore.getState().promptHistory).toHaveLength(1);
 });
+
+test('after a lock, a prompt that never settled does not block the next unlock', async () => {
+  const { vault, keyStore } = await createLockedVault();
+  jest.spyOn(keyStore.slots.biometric, 'readKey').mockReturnValueOnce(new Promise(jest.fn()));
+  void vault.unlock();
+  await jest.advanceTimersByTimeAsync(0);
+
+  vault.lock('navigation');
+
+  expect(await vault.unlock()).toEqual({ status: 'success' });
+});
+
+test('a lock during the repair prompt writes no slot', async () => {
+  const { vault, keyStore, device } = await createLockedVault();
+  keyStore.enrollFingerprint();
+  keyStore.store.setState({ promptResponse: 'ask' });
+  const writeListener = jest.fn();
+  device.sqlite.subscribeToWrites(writeListener);
+  const unlockResult = vault.unlock();
+  await answerPrompt(keyStore, true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  vault.lock();
+  await answerPrompt(keyStore, true);
+  await unlockResult;
+
+  expect(writeListener).not.toHaveBeenCalled();
+});

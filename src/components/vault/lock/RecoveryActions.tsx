@@ -3,9 +3,11 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/providers/ServicesContext';
 import { formatCount } from '@/utils/formatCount';
 
+import { RECOVERY_ERROR_MESSAGES } from './recoveryErrorMessages';
 import { RecoverySheet } from './RecoverySheet';
 
 interface RecoveryActionsProps {
@@ -19,9 +21,11 @@ export function RecoveryActions({ hasPassphrase }: RecoveryActionsProps): ReactN
   const [overlay, setOverlay] = useState<'passphrase' | 'newVault' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
-  function createNewVault(): void {
+  async function createNewVault(): Promise<void> {
     closeOverlay();
-    void vault.createNewVault();
+    const { status } = await vault.createNewVault();
+    const message = RECOVERY_ERROR_MESSAGES[status];
+    if (message) showToast({ outcome: 'error', message });
   }
 
   return (

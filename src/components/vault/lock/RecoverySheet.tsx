@@ -6,6 +6,8 @@ import { TextField } from '@/components/ui/TextField';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
 
+import { RECOVERY_ERROR_MESSAGES } from './recoveryErrorMessages';
+
 interface RecoverySheetProps {
   onClose: () => void;
 }
@@ -19,9 +21,7 @@ export function RecoverySheet({ onClose }: RecoverySheetProps): ReactNode {
   async function recoverVault(): Promise<void> {
     setError(undefined);
     const { status } = await vault.recoverWithPassphrase(passphrase);
-    if (status === 'wrongPassphrase') setError('That isn’t this vault’s passphrase');
-    if (status === 'failed')
-      setError('The phone couldn’t store a new key. Nothing was changed, so try again.');
+    setError(RECOVERY_ERROR_MESSAGES[status]);
   }
 
   return (

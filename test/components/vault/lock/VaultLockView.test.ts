@@ -13,6 +13,20 @@ async function renderLockedApp(passphrase?: string) {
   return { ...services, ...services.device.fakes };
 }
 
+async function openVaultWithLostKeys(passphrase?: string) {
+  const app = await renderLockedApp(passphrase);
+  app.keyStore.removeScreenLock();
+  app.keyStore.enrollFingerprint();
+  await openTab('Vault');
+  return app;
+}
+
+async function submitRecoveryPassphrase(passphrase: string) {
+  await pressButton('Use recovery passphrase');
+  await enterText('Recovery passphrase', passphrase);
+  await pressButton('Recover vault');
+}
+
 async function resumeAfter(appLifecycle, durationMs) {
   await runInApp(() => appLifecycle.emitEvent('background'));
   jest.setSystemTime(Date.now() + durationMs);
@@ -28,6 +42,17 @@ test('a phone without a screen lock gets the message and the settings link', asy
 
   expect(screen.getByText('Set a screen lock to use the vault')).toBeOnTheScreen();
   expect(latestCalls.getState().openedSettings).toBe('security');
+});
+
+test('returning from the settings with a screen lock offers Unlock', async () => {
+  const { keyStore, appLifecycle } = await renderLockedApp();
+  keyStore.removeScreenLock();
+  await openTab('Vault');
+  keyStore.enrollFingerprint();
+
+  await resumeAfter(appLifecycle, 20_000);
+
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });
 
 test('a cancelled prompt is not repeated on resume', async () => {
@@ -100,26 +125,54 @@ test('Retry opens the vault after a transient failure', async () => {
 });
 
 test('the recovery passphrase opens the vault after the screen lock was replaced', async () => {
-  const { keyStore } = await renderLockedApp(SAMPLE_PASSPHRASE);
-  keyStore.removeScreenLock();
-  keyStore.enrollFingerprint();
-  await openTab('Vault');
+  await openVaultWithLostKeys(SAMPLE_PASSPHRASE);
 
-  await pressButton('Use recovery passphrase');
-  await enterText('Recovery passphrase', SAMPLE_PASSPHRASE);
-  await pressButton('Recover vault');
+  await submitRecoveryPassphrase(SAMPLE_PASSPHRASE);
 
   expect(screen.getByText('Mail')).toBeOnTheScreen();
+});
+
+test('a wrong recovery passphrase shows an error', async () => {
+  await openVaultWithLostKeys(SAMPLE_PASSPHRASE);
+
+  await submitRecoveryPassphrase('not the passphrase');
+
+  expect(screen.getByText('That isn’t this vault’s passphrase')).toBeOnTheScreen();
+});
+
+test('a prompt cancelled during recovery keeps the typed passphrase', async () => {
+  const { keyStore } = await openVaultWithLostKeys(SAMPLE_PASSPHRASE);
+  keyStore.store.setState({ promptResponse: 'cancel' });
+
+  await submitRecoveryPassphrase(SAMPLE_PASSPHRASE);
+
+  expect(screen.getByLabelText('Recovery passphrase')).toHaveDisplayValue(SAMPLE_PASSPHRASE);
+});
+
+test('a recovery on a full disk shows the error in the sheet', async () => {
+  const { device } = await openVaultWithLostKeys(SAMPLE_PASSPHRASE);
+  device.sqlite.store.setState({ isDiskFull: true });
+
+  await submitRecoveryPassphrase(SAMPLE_PASSPHRASE);
+
+  expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+});
+
+test('a new vault whose key cannot be stored shows an error', async () => {
+  const { keyStore } = await openVaultWithLostKeys();
+  keyStore.store.setState({ isFailing: true });
+  await pressButton('Start a new vault');
+
+  await pressButton('Erase and start again');
+
+  expect(screen.getByText(/^The phone couldn’t store a new key/)).toBeOnTheScreen();
 });
 
 test.each([
   ['Cancel', 1],
   ['Erase and start again', 0],
 ])('"%s" in the new-vault dialog leaves %i entries', async (buttonName, expectedCount) => {
-  const { keyStore, vault } = await renderLockedApp();
-  keyStore.removeScreenLock();
-  keyStore.enrollFingerprint();
-  await openTab('Vault');
+  const { vault } = await openVaultWithLostKeys();
   await pressButton('Start a new vault');
 
   await pressButton(buttonName);
