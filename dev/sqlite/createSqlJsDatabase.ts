@@ -40,6 +40,8 @@ export function createSqlJsDatabase(sqlJs: SqlJsStatic, bytes?: Uint8Array): Sql
     parameters: SqlValue[],
     readRow: (statement: Statement) => Row,
   ): object {
+    if (parameters.some((parameter) => parameter?.constructor.name === 'Buffer'))
+      throw new TypeError('parameters contains a Buffer, which crashes expo-sqlite on iOS');
     if (WRITE_STATEMENT_PATTERN.test(sqlText)) {
       if (store.getState().isDiskFull) throw new Error('database or disk is full');
       for (const listener of writeListeners) listener(sqlText);
