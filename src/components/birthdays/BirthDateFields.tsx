@@ -8,10 +8,10 @@ import { TextField } from '@/components/ui/TextField';
 import { ToggleField } from '@/components/ui/ToggleField';
 import { SPACING } from '@/constants/theme';
 import { useBirthDateField } from '@/hooks/birthdays/useBirthDateField';
-import { createBirthDateValues, type PersonForm } from '@/hooks/birthdays/usePersonForm';
+import type { PersonForm } from '@/hooks/birthdays/usePersonForm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getDayOptions, getMonthOptions } from '@/utils/birthdays/birthDateOptions';
 
+import { getDayOptions, getMonthOptions } from './birthDateOptions';
 import { LunarConversion } from './LunarConversion';
 import { NextDatesCard } from './NextDatesCard';
 
@@ -32,8 +32,8 @@ interface BirthDateFieldsProps {
 export function BirthDateFields({ form }: BirthDateFieldsProps): ReactNode {
   const formatters = useFormatters();
   const { width, fontScale } = useWindowDimensions();
-  const { values, birthday, getFieldError, updateValues, setIsYearFocused } =
-    useBirthDateField(form);
+  const birthDateField = useBirthDateField(form);
+  const { values, birthday, getFieldError, updateValues, setIsYearFocused } = birthDateField;
   const isSingleRow = width - ROW_SPACING >= 3 * MIN_FIELD_WIDTH * fontScale;
   const rowError = getFieldError('month') ?? getFieldError('day') ?? getFieldError('year');
   const leapMonthError = getFieldError('leapMonth');
@@ -46,7 +46,7 @@ export function BirthDateFields({ form }: BirthDateFieldsProps): ReactNode {
       <SegmentedControl
         options={CALENDAR_OPTIONS}
         value={values.calendar}
-        onChange={(calendar) => updateValues({ calendar })}
+        onChange={birthDateField.selectCalendar}
       />
       <View style={styles.dateGroup}>
         <View style={styles.row}>
@@ -96,7 +96,7 @@ export function BirthDateFields({ form }: BirthDateFieldsProps): ReactNode {
       <LunarConversion
         values={values}
         birthday={birthday}
-        onConvert={(lunarBirthday) => updateValues(createBirthDateValues(lunarBirthday))}
+        onConvert={birthDateField.applyConversion}
       />
     </>
   );

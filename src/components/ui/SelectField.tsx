@@ -9,8 +9,6 @@ import { formatOption, OptionGrid, type SelectOption } from './OptionGrid';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
-export type { SelectOption };
-
 interface SelectFieldProps<Value> extends FieldProps {
   options: SelectOption<Value>[];
   /** Null until the user has chosen. */

@@ -130,6 +130,16 @@ describe('the date', () => {
 
     expect(birthdays.store.getState()).toMatchObject([createLeapMonthBirthday(5, 10, 1990)]);
   });
+
+  test('is the original solar date when Solar is selected after a conversion', async () => {
+    const { birthdays } = await openSavedPerson(createSolarBirthday(7, 2, 1990));
+    await pressButton('Convert to lunar (leap 5/10)');
+
+    await pressControl('radio', 'Solar');
+    await pressButton('Save');
+
+    expect(birthdays.store.getState()).toMatchObject([createSolarBirthday(7, 2, 1990)]);
+  });
 });
 
 describe('gift ideas', () => {

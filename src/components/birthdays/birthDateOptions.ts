@@ -1,3 +1,4 @@
+import type { SelectOption } from '@/components/ui/OptionGrid';
 import { MAX_MONTH_LENGTHS, REFERENCE_LEAP_YEAR } from '@/constants/birthdays';
 import type { Birthday } from '@/schemas/birthdays';
 import { createCalendarDate } from '@/utils/calendarDate';
@@ -10,16 +11,10 @@ const LUNAR_DAY_NAMES = [
   '廿一 廿二 廿三 廿四 廿五 廿六 廿七 廿八 廿九 三十',
 ].flatMap((names) => names.split(' '));
 
-interface BirthDateOption {
-  value: number;
-  label: string;
-  caption?: string;
-}
-
 export function getMonthOptions(
   calendar: Birthday['calendar'],
   { formatDate }: Formatters,
-): BirthDateOption[] {
+): SelectOption<number>[] {
   return LUNAR_MONTH_NAMES.map((lunarName, index) => {
     const month = index + 1;
     if (calendar === 'lunar') return { value: month, label: String(month), caption: lunarName };
@@ -28,7 +23,7 @@ export function getMonthOptions(
   });
 }
 
-export function getDayOptions(calendar: Birthday['calendar']): BirthDateOption[] {
+export function getDayOptions(calendar: Birthday['calendar']): SelectOption<number>[] {
   return Array.from({ length: MAX_MONTH_LENGTHS[calendar] }, (_, index) => ({
     value: index + 1,
     label: String(index + 1),
