@@ -1,8 +1,7 @@
-/**
- * `limited` is iOS's access to chosen contacts only. `blocked` means that only the system
- * settings can grant the permission.
- */
-export type ContactPermission = 'granted' | 'limited' | 'requestable' | 'blocked';
+import type { Permission } from './Permission';
+
+/** `limited` is iOS's access to chosen contacts only. */
+export type ContactPermission = Permission | 'limited';
 
 /** A date as the address book holds it, not validated. An unreadable part is NaN. */
 export interface ContactDate {

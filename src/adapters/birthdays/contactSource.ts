@@ -1,5 +1,6 @@
 import * as Contacts from 'expo-contacts/legacy';
 
+import { convertPermission } from '@/adapters/convertPermission';
 import type {
   Contact,
   ContactDate,
@@ -19,13 +20,10 @@ interface NativeContact extends Omit<Contacts.ExistingContact, 'name'> {
   rawDates?: { type: string | null; value: string | null }[];
 }
 
-function convertPermission({
-  granted,
-  canAskAgain,
-  accessPrivileges,
-}: Contacts.ContactsPermissionResponse): ContactPermission {
-  if (granted) return accessPrivileges === 'limited' ? 'limited' : 'granted';
-  return canAskAgain ? 'requestable' : 'blocked';
+function convertContactPermission(
+  response: Contacts.ContactsPermissionResponse,
+): ContactPermission {
+  return response.accessPrivileges === 'limited' ? 'limited' : convertPermission(response);
 }
 
 function parseRawDate(text: string): ContactDate {
@@ -58,8 +56,8 @@ function convertContact(contact: NativeContact): Contact {
 }
 
 export const contactSource: ContactSource = {
-  getPermission: async () => convertPermission(await Contacts.getPermissionsAsync()),
-  requestPermission: async () => convertPermission(await Contacts.requestPermissionsAsync()),
+  getPermission: async () => convertContactPermission(await Contacts.getPermissionsAsync()),
+  requestPermission: async () => convertContactPermission(await Contacts.requestPermissionsAsync()),
   async readContacts() {
     // No paging: Android repeats the whole query for each page.
     const { data } = await Contacts.getContactsAsync({

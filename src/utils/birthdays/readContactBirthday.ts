@@ -3,9 +3,9 @@ import type { Contact, ContactDate } from '@/interfaces/ContactSource';
 import { type Birthday, birthdaySchema } from '@/schemas/birthdays';
 import { type CalendarDate, createCalendarDate } from '@/utils/calendarDate';
 
-/** Address books fill an unknown year with 1604, 0 or the current year. */
+/** Address books fill an unknown year with 0, 1604, 1900 or the current year. */
 function getBirthYear({ year, month, day }: ContactDate, currentDate: CalendarDate): number | null {
-  if (year === null || year < MIN_CALENDAR_YEAR) return null;
+  if (year === null || year <= MIN_CALENDAR_YEAR) return null;
   return createCalendarDate(year, month, day) > currentDate ? null : year;
 }
 

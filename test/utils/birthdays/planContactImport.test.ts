@@ -19,7 +19,7 @@ test('leaves out a contact without a birthday', () => {
   expect(plan).toEqual({ candidates: [], alreadyImportedCount: 0, unreadableCount: 0 });
 });
 
-test.each([1604, 0, null, 2027])('reads the year %s as unknown', (year) => {
+test.each([1604, 1900, 0, null, 2027])('reads the year %s as unknown', (year) => {
   const plan = createPlan([createContact({ solarBirthday: { year, month: 4, day: 2 } })]);
 
   expect(plan.candidates).toMatchObject([createSolarBirthday(4, 2, null)]);
