@@ -4,7 +4,7 @@ import { memosTable } from '@/database/tables/notes';
 import { type Memo, type MemoInput, memoSchema } from '@/schemas/notes';
 import { createLazyStore, type ReadableStore } from '@/services/createLazyStore';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { compareTimestamps } from '@/utils/notes/compareTimestamps';
+import { compareStrings } from '@/utils/compareStrings';
 import { isMemoEmpty } from '@/utils/notes/memoText';
 
 export interface MemoService {
@@ -21,7 +21,7 @@ export interface MemoService {
 
 function compareMemos(first: Memo, second: Memo): number {
   if (first.pinned !== second.pinned) return first.pinned ? -1 : 1;
-  return compareTimestamps(second.updatedAt, first.updatedAt);
+  return compareStrings(second.updatedAt, first.updatedAt);
 }
 
 export function createMemoService({ database }: ServiceContext): MemoService {

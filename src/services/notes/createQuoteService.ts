@@ -4,7 +4,7 @@ import { quotesTable } from '@/database/tables/notes';
 import { type Quote, type QuoteInput, quoteSchema } from '@/schemas/notes';
 import { createLazyStore, type ReadableStore } from '@/services/createLazyStore';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { compareTimestamps } from '@/utils/notes/compareTimestamps';
+import { compareStrings } from '@/utils/compareStrings';
 
 export interface QuoteService {
   /** Newest first. */
@@ -17,7 +17,7 @@ export interface QuoteService {
 }
 
 function compareQuotes(first: Quote, second: Quote): number {
-  return compareTimestamps(second.createdAt, first.createdAt);
+  return compareStrings(second.createdAt, first.createdAt);
 }
 
 export function createQuoteService({ database, cryptoProvider }: ServiceContext): QuoteService {

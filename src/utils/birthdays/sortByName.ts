@@ -1,12 +1,10 @@
+import { compareStrings } from '@/utils/compareStrings';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
-/** Ignores case and accents. It avoids `localeCompare`, which is a native call on Hermes. */
+/** Ignores case and accents. */
 export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
   return items
     .map((item) => ({ item, sortKey: normalizeSearchText(item.name) }))
-    .sort((first, second) => {
-      if (first.sortKey === second.sortKey) return 0;
-      return first.sortKey < second.sortKey ? -1 : 1;
-    })
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
     .map(({ item }) => item);
 }
