@@ -15,16 +15,25 @@ interface MemoFieldsProps {
 // The inputs have no maxLength, because it would truncate a paste without a message.
 export function MemoFields({ draft, autoFocus, onChangeText }: MemoFieldsProps): ReactNode {
   const bodyInputRef = useRef<TextInput>(null);
+  const focusBody = (): void => bodyInputRef.current?.focus();
+
+  // The title input is multiline only so that it wraps: a line break ends the title.
+  function changeTitle(text: string): void {
+    onChangeText('title', text.replaceAll('\n', ' '));
+    if (text.endsWith('\n')) focusBody();
+  }
+
   return (
     <>
       <AppTextInput
         aria-label="Title"
         placeholder="Title"
         value={draft.title}
+        multiline
         returnKeyType="next"
         submitBehavior="submit"
-        onChangeText={(text) => onChangeText('title', text)}
-        onSubmitEditing={() => bodyInputRef.current?.focus()}
+        onChangeText={changeTitle}
+        onSubmitEditing={focusBody}
         style={styles.title}
       />
       <AppTextInput
@@ -43,8 +52,10 @@ export function MemoFields({ draft, autoFocus, onChangeText }: MemoFieldsProps):
 
 const styles = StyleSheet.create({
   title: {
+    maxHeight: 104,
     marginTop: SPACING.md,
     paddingHorizontal: SPACING.xl,
+    paddingVertical: 10,
     fontFamily: FONT_FAMILIES.semibold,
     fontSize: FONT_SIZES.title,
   },

@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { PageScanner } from '@/components/scan/PageScanner';
 import { Button } from '@/components/ui/Button';
 import type { QuoteInput } from '@/schemas/notes';
+import { joinLines } from '@/utils/scan/joinLines';
 
 interface ScanPageButtonProps {
   form: UseFormReturn<QuoteInput>;
@@ -15,8 +16,9 @@ export function ScanPageButton({ form }: ScanPageButtonProps): ReactNode {
   // Appending keeps typed text, and lets a second scan continue a quote on the next page.
   function appendParagraph(paragraph: string): void {
     const text = form.getValues('text');
-    const separator = /\S$/.test(text) ? ' ' : '';
-    form.setValue('text', text + separator + paragraph, {
+    const lastLineIndex = text.lastIndexOf('\n') + 1;
+    const lastLine = joinLines([text.slice(lastLineIndex), paragraph]);
+    form.setValue('text', text.slice(0, lastLineIndex) + lastLine, {
       shouldDirty: true,
       shouldValidate: true,
     });

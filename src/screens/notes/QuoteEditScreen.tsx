@@ -32,9 +32,11 @@ export function QuoteEditScreen({ route, navigation }: ScreenProps<'QuoteEdit'>)
   const writeOnce = useSingleWrite();
 
   function saveQuote(input: QuoteInput): boolean {
-    return writeOnce(() =>
+    const isSaved = writeOnce(() =>
       attemptWrite(() => (quote ? quotes.updateQuote(quote.id, input) : quotes.addQuote(input))),
     );
+    if (isSaved) showToast({ message: 'Quote saved' });
+    return isSaved;
   }
 
   const submitForm = form.handleSubmit((input) => {
@@ -44,7 +46,6 @@ export function QuoteEditScreen({ route, navigation }: ScreenProps<'QuoteEdit'>)
   const submitAndOpenNextForm = form.handleSubmit((input) => {
     if (!saveQuote(input)) return;
     const [newestQuote] = quotes.store.getState();
-    showToast({ message: 'Quote saved' });
     leaveGuard.leaveScreen(() => navigation.replace('QuoteEdit', { bookQuoteId: newestQuote?.id }));
   });
 

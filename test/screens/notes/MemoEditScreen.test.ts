@@ -60,6 +60,14 @@ test('text typed just before the app goes to the background exists after a resta
   expect(memos.store.getState()).toMatchObject([{ body: 'Level 3' }]);
 });
 
+test('replaces a line break in a pasted title with a space', async () => {
+  await openNewMemo();
+
+  await enterText('Title', 'Lentil\nsoup');
+
+  expect(screen.getByLabelText('Title')).toHaveProp('value', 'Lentil soup');
+});
+
 test('leaving without a change keeps the edit time', async () => {
   await openStoredMemo();
 

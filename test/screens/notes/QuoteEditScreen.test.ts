@@ -105,10 +105,13 @@ test('a new quote starts with the book of the filter', async () => {
   expect(screen.getByLabelText('Book')).toHaveDisplayValue('Walden');
 });
 
-test('appends a scanned paragraph to the typed text', async () => {
+test.each([
+  ['The mass of men lead', 'lives of quiet des-\nperation.'],
+  ['The mass of men lead lives of qui-', 'et des-\nperation.'],
+])('continues "%s" with a scanned paragraph', async (typedText, scannedText) => {
   const { device } = await openNewQuote();
-  device.fakes.textRecognizer.setReader(async () => 'lead lives of quiet des-\nperation.');
-  await enterText('Quote', 'The mass of men');
+  device.fakes.textRecognizer.setReader(async () => scannedText);
+  await enterText('Quote', typedText);
   await pressButton('Scan a page');
   await pressButton('Take photo');
   await pressButton('Select all');
@@ -118,6 +121,18 @@ test('appends a scanned paragraph to the typed text', async () => {
   expect(screen.getByLabelText('Quote')).toHaveDisplayValue(
     'The mass of men lead lives of quiet desperation.',
   );
+});
+
+test('confirms the save of a quote that the book filter hides', async () => {
+  await renderQuotes(QUOTES);
+  await pressControl('radio', 'Walden');
+  await pressButton('New quote');
+  await enterText('Quote', 'Call me Ishmael.');
+  await enterText('Book', 'Moby-Dick');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Quote saved')).toBeOnTheScreen();
 });
 
 test('the list shows an edit', async () => {
