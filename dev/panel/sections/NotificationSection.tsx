@@ -1,3 +1,4 @@
+import { createListUrl, createPersonUrl } from '@/utils/deepLinks';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -24,6 +25,12 @@ export function NotificationSection({ fakes }: PanelProps): ReactNode {
         isChecked={state.isFailing}
         onChange={(isFailing) => store.setState({ isFailing })}
       />
+      <button onClick={() => fakes.linkSource.openUrl(createPersonUrl('deleted'))}>
+        Tap for a deleted person
+      </button>
+      <button onClick={() => fakes.linkSource.openUrl(createListUrl('deleted'))}>
+        Tap for a deleted list
+      </button>
       <ul aria-label="Scheduled notifications">
         {requests.map(({ identifier, title, triggerAtMs, url }) => (
           <li key={identifier}>

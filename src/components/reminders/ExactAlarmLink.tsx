@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { attemptDeviceAction } from '@/components/ui/attemptAction';
 import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
 import { useServices } from '@/providers/ServicesContext';
 
 /** Always shown on Android 12+, because no API reports whether exact alarms are allowed. */
@@ -18,13 +20,23 @@ export function ExactAlarmLink(): ReactNode {
   };
 
   return (
-    <Touchable aria-label="Allow exact alarms" onPress={openSettings}>
+    <Touchable aria-label="Allow exact alarms" onPress={openSettings} style={styles.link}>
       <AppText variant="caption" color="textSecondary">
-        Android can delay reminders.{' '}
-        <AppText variant="caption" font="semibold" color="accentText">
-          Allow exact alarms
-        </AppText>
+        Android can delay reminders.
+      </AppText>
+      <AppText variant="caption" font="semibold" color="accentText">
+        Allow exact alarms
       </AppText>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-start',
+    columnGap: SPACING.xs,
+  },
+});
