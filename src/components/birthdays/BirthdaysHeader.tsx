@@ -1,13 +1,14 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SearchToggleButton } from '@/components/search/SearchToggleButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
-import { useServices } from '@/providers/ServicesContext';
+import type { HeaderSearch } from '@/hooks/search/useHeaderSearch';
 import type { UpcomingBirthday } from '@/utils/birthdays/getUpcomingBirthdays';
 
 import { NextBirthdayCard } from './NextBirthdayCard';
@@ -17,38 +18,23 @@ const MIN_REGULAR_WIDTH = 360;
 
 interface BirthdaysHeaderProps {
   nextBirthday: UpcomingBirthday | undefined;
-  /** Null while the search is closed. */
-  query: string | null;
-  onChangeQuery: (query: string | null) => void;
+  search: HeaderSearch;
 }
 
-export function BirthdaysHeader({
-  nextBirthday,
-  query,
-  onChangeQuery,
-}: BirthdaysHeaderProps): ReactNode {
+export function BirthdaysHeader({ nextBirthday, search }: BirthdaysHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const { backButton } = useServices().adapters;
   const { width, fontScale } = useWindowDimensions();
-  const isSearching = query !== null;
-  const hasSearchButton = isSearching || nextBirthday !== undefined;
+  const hasSearchButton = search.isOpen || nextBirthday !== undefined;
   const isCompact = hasSearchButton && width < MIN_REGULAR_WIDTH * fontScale;
-
-  useFocusEffect(
-    useCallback(
-      () => (isSearching ? backButton.subscribe(() => onChangeQuery(null)) : undefined),
-      [backButton, isSearching, onChangeQuery],
-    ),
-  );
 
   // An open search could hide the people who are about to be added.
   function openContactsImport(): void {
-    onChangeQuery(null);
+    search.closeSearch();
     navigation.navigate('ContactsImport');
   }
 
   function openNewPerson(): void {
-    onChangeQuery(null);
+    search.closeSearch();
     navigation.navigate('PersonEdit', {});
   }
 
@@ -67,14 +53,7 @@ export function BirthdaysHeader({
       }
       actions={
         <View style={styles.actions}>
-          {hasSearchButton && (
-            <IconButton
-              icon={isSearching ? 'close' : 'search'}
-              label={isSearching ? 'Close search' : 'Search'}
-              variant="header"
-              onPress={() => onChangeQuery(isSearching ? null : '')}
-            />
-          )}
+          {hasSearchButton && <SearchToggleButton label="Search" search={search} />}
           <IconButton
             icon="people-outline"
             label="Import from contacts"
@@ -85,15 +64,15 @@ export function BirthdaysHeader({
         </View>
       }
     >
-      {isSearching && (
+      {search.isOpen && (
         <SearchField
           label="Search birthdays"
-          query={query}
+          query={search.query}
           autoFocus
-          onChangeQuery={onChangeQuery}
+          onChangeQuery={search.setQuery}
         />
       )}
-      {!isSearching && nextBirthday && (
+      {!search.isOpen && nextBirthday && (
         <NextBirthdayCard birthday={nextBirthday} isCompact={isCompact} />
       )}
     </ScreenHeader>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { AdBanner } from '@/components/ads/AdBanner';
 import { BirthdayRow } from '@/components/birthdays/BirthdayRow';
@@ -8,14 +8,17 @@ import { BirthdaysIllustration } from '@/components/birthdays/BirthdaysIllustrat
 import { ReminderStatusBanner } from '@/components/reminders/ReminderStatusBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { NoSearchResults } from '@/components/ui/NoSearchResults';
 import { Screen } from '@/components/ui/Screen';
 import { useBirthdayList } from '@/hooks/birthdays/useBirthdayList';
+import { useHeaderSearch } from '@/hooks/search/useHeaderSearch';
 
 export function BirthdaysScreen(): ReactNode {
   const navigation = useNavigation();
-  const [query, setQuery] = useState<string | null>(null);
-  const { nextBirthday, monthGroups } = useBirthdayList(query);
+  const search = useHeaderSearch();
+  const query = search.deferredQuery;
+  const { nextBirthday, monthGroups } = useBirthdayList(search.isOpen ? query : null);
   const firstUseState = (
     <EmptyState
       illustration={<BirthdaysIllustration />}
@@ -34,15 +37,17 @@ export function BirthdaysScreen(): ReactNode {
   );
   return (
     <Screen>
-      <BirthdaysHeader nextBirthday={nextBirthday} query={query} onChangeQuery={setQuery} />
-      <GroupedList
-        groups={monthGroups}
-        scrollResetKey={query ?? undefined}
-        getKey={({ person }) => person.id}
-        renderItem={(birthday) => <BirthdayRow birthday={birthday} />}
-        header={nextBirthday && <ReminderStatusBanner />}
-        emptyState={nextBirthday && query ? <NoSearchResults query={query} /> : firstUseState}
-      />
+      <BirthdaysHeader nextBirthday={nextBirthday} search={search} />
+      <KeyboardAvoidingBody>
+        <GroupedList
+          groups={monthGroups}
+          scrollResetKey={query}
+          getKey={({ person }) => person.id}
+          renderItem={(birthday) => <BirthdayRow birthday={birthday} />}
+          header={nextBirthday && <ReminderStatusBanner />}
+          emptyState={nextBirthday && query ? <NoSearchResults query={query} /> : firstUseState}
+        />
+      </KeyboardAvoidingBody>
       <AdBanner />
     </Screen>
   );

@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { AdBanner } from '@/components/ads/AdBanner';
 import { BookFilter } from '@/components/notes/BookFilter';
 import { MemoList } from '@/components/notes/MemoList';
 import { QuoteList } from '@/components/notes/QuoteList';
+import { SearchToggleButton } from '@/components/search/SearchToggleButton';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useBooks } from '@/hooks/notes/useBooks';
-import { useNoteSearch } from '@/hooks/notes/useNoteSearch';
 import { useVisibleNotes } from '@/hooks/notes/useVisibleNotes';
+import { useHeaderSearch } from '@/hooks/search/useHeaderSearch';
 
 export function NotesScreen(): ReactNode {
   const navigation = useNavigation();
   const [segment, setSegment] = useState<'memos' | 'quotes'>('memos');
   const [selectedBookKey, setSelectedBookKey] = useState<string | null>(null);
-  const search = useNoteSearch();
-  const query = useDeferredValue(search.query.trim());
+  const search = useHeaderSearch();
+  const query = search.deferredQuery;
   const hasQuery = query !== '';
   const books = useBooks();
   // A query searches every book, so it suspends the book filter.
@@ -39,12 +41,7 @@ export function NotesScreen(): ReactNode {
         title="Notes"
         actions={
           <>
-            <IconButton
-              icon={search.isOpen ? 'close' : 'search'}
-              label={search.isOpen ? 'Close search' : 'Search notes'}
-              variant="header"
-              onPress={search.isOpen ? search.closeSearch : search.openSearch}
-            />
+            <SearchToggleButton label="Search notes" search={search} />
             <IconButton
               icon="add"
               label={segment === 'memos' ? 'New memo' : 'New quote'}
@@ -72,24 +69,26 @@ export function NotesScreen(): ReactNode {
           onChange={setSegment}
         />
       </ScreenHeader>
-      {segment === 'memos' && <MemoList memos={memos} query={query} onAddMemo={addNote} />}
-      {segment === 'quotes' && (
-        <QuoteList
-          quotes={quotes}
-          query={query}
-          hasQuoteOfTheDay={!hasQuery && !selectedBook}
-          header={
-            hasQuery ? null : (
-              <BookFilter
-                books={books}
-                selectedBook={selectedBook}
-                onSelectBook={setSelectedBookKey}
-              />
-            )
-          }
-          onAddQuote={addNote}
-        />
-      )}
+      <KeyboardAvoidingBody>
+        {segment === 'memos' && <MemoList memos={memos} query={query} onAddMemo={addNote} />}
+        {segment === 'quotes' && (
+          <QuoteList
+            quotes={quotes}
+            query={query}
+            hasQuoteOfTheDay={!hasQuery && !selectedBook}
+            header={
+              hasQuery ? null : (
+                <BookFilter
+                  books={books}
+                  selectedBook={selectedBook}
+                  onSelectBook={setSelectedBookKey}
+                />
+              )
+            }
+            onAddQuote={addNote}
+          />
+        )}
+      </KeyboardAvoidingBody>
       <AdBanner />
     </Screen>
   );

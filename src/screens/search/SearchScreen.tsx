@@ -1,11 +1,10 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SearchResultRow } from '@/components/search/SearchResultRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { IconIllustration } from '@/components/ui/IconIllustration';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { NoSearchResults } from '@/components/ui/NoSearchResults';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -49,7 +48,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
           />
         }
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <KeyboardAvoidingBody>
         {query === '' ? (
           <EmptyState
             illustration={<IconIllustration icon="search" />}
@@ -65,9 +64,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
             emptyState={<NoSearchResults query={query} />}
           />
         )}
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -1,9 +1,9 @@
 import type { NotificationRequest } from '@/interfaces/NotificationScheduler';
 import type { Person } from '@/schemas/birthdays';
 import { planBirthdayNotifications } from '@/utils/birthdays/planBirthdayNotifications';
-import { parseLocalDateTime } from '@/utils/lists/localDateTime';
 import type { Formatters } from '@/utils/createFormatters';
 import { APP_URL, createListUrl } from '@/utils/deepLinks';
+import { parseLocalDateTime } from '@/utils/lists/localDateTime';
 
 export interface ItemReminder {
   itemId: string;

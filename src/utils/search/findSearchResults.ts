@@ -2,6 +2,7 @@ import type { GiftIdea, Person } from '@/schemas/birthdays';
 import type { List, ListItem } from '@/schemas/lists';
 import type { Memo, Quote } from '@/schemas/notes';
 import { createSearchFilter } from '@/utils/createSearchFilter';
+import { getQueryWords } from '@/utils/getQueryWords';
 import { filterMemos, filterQuotes } from '@/utils/notes/noteFilters';
 
 type SearchableItem = Pick<ListItem, 'id' | 'name' | 'note' | 'checked'> & { list: List };
@@ -31,9 +32,9 @@ const filterItems = createSearchFilter<SearchableItem>(({ name, note }) => [name
 const filterPeople = createSearchFilter<Person>(({ name }) => [name]);
 const filterGiftIdeas = createSearchFilter<SearchableGiftIdea>(({ text }) => [text]);
 
-/** Returns the records that match `query`, ordered by kind. A blank `query` matches nothing. */
+/** Returns the records that match `query`, ordered by kind. Without a word, nothing matches. */
 export function findSearchResults(records: SearchRecords, query: string): SearchResult[] {
-  if (query.trim() === '') return [];
+  if (getQueryWords(query).length === 0) return [];
   return [
     ...tagRecords('list', filterLists(records.lists, query)),
     ...tagRecords('item', filterItems(records.items, query)),

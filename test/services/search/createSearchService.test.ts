@@ -16,6 +16,7 @@ test.each([
   ['goethe mignon', ['quote']],
   ['%', []],
   [' ', []],
+  ['´', []],
 ])('the query "%s" finds %j', async (query, expectedKinds) => {
   const { search } = await createSearchableServices();
 

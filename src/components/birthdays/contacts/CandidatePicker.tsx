@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { GroupedList } from '@/components/ui/GroupedList';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { NoSearchResults } from '@/components/ui/NoSearchResults';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/theme';
@@ -35,7 +35,7 @@ export function CandidatePicker({ plan, query, banner }: CandidatePickerProps): 
   const hasMatches = matches.length > 0;
   const areAllSelected = matches.every(isSelected);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingBody>
       <GroupedList
         groups={groups}
         scrollResetKey={query}
@@ -71,11 +71,10 @@ export function CandidatePicker({ plan, query, banner }: CandidatePickerProps): 
         }
       />
       {hasCandidates && <ImportFooter selectedCandidates={candidates.filter(isSelected)} />}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingBody>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   selectButton: { marginVertical: -SPACING.sm, paddingHorizontal: 0 },
 });
