@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { StartupBackup } from '@/components/backup/StartupBackup';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { VaultProtection } from '@/components/vault/lock/VaultProtection';
 import { useTheme } from '@/providers/ThemeProvider';
@@ -44,6 +45,7 @@ export function AppNavigation(): ReactNode {
     >
       {NAVIGATOR}
       {isReady && <LinkHandler />}
+      {isReady && <StartupBackup />}
       {isRouteProtected && <VaultProtection />}
     </NavigationContainer>
   );

@@ -12,9 +12,19 @@ export const clockTimeSchema = z.iso.time({ precision: -1 });
 /** A wall-clock date and time without a zone, `YYYY-MM-DDTHH:mm`. */
 export const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
 
+// With the u flag, the surrogate range matches only a surrogate that is not part of a pair.
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/gu;
+
+/**
+ * Text that SQLite returns unchanged. On iOS expo-sqlite truncates text at U+0000, and UTF-8 cannot
+ * encode an unpaired surrogate, so each becomes U+FFFD.
+ */
+export const storedTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(UNSTORABLE_CHARACTER_PATTERN, '\uFFFD'));
+
 export function createRequiredTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
-  return z
-    .string()
+  return storedTextSchema
     .trim()
     .min(1, emptyMessage)
     .max(maxLength, `Use ${maxLength} characters or fewer`);

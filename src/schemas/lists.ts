@@ -10,7 +10,13 @@ import {
   MAX_UNIT_PRICE,
 } from '@/constants/lists';
 
-import { createRequiredTextSchema, idSchema, localDateTimeSchema, timestampSchema } from './common';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  localDateTimeSchema,
+  storedTextSchema,
+  timestampSchema,
+} from './common';
 
 const PRICE_LIMIT_MESSAGE = `Prices go up to ${MAX_UNIT_PRICE.toLocaleString()}`;
 
@@ -42,7 +48,7 @@ export const listItemSchema = z.object({
     .nullable(),
   checked: z.boolean(),
   position: z.int().nonnegative(),
-  note: z.string(),
+  note: storedTextSchema,
   reminderAt: localDateTimeSchema.nullable(),
 });
 

@@ -9,17 +9,17 @@ import {
   MAX_QUOTE_TEXT_LENGTH,
 } from '@/constants/notes';
 
-import { createRequiredTextSchema, idSchema, timestampSchema } from './common';
+import { createRequiredTextSchema, idSchema, storedTextSchema, timestampSchema } from './common';
 
 function createOptionalTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
+  return storedTextSchema.trim().max(maxLength, `Use ${maxLength} characters or fewer`);
 }
 
 // A memo is saved while it is typed, so its text is stored untrimmed.
 export const memoSchema = z.object({
   id: idSchema,
-  title: z.string().max(MAX_MEMO_TITLE_LENGTH),
-  body: z.string().max(MAX_MEMO_BODY_LENGTH),
+  title: storedTextSchema.max(MAX_MEMO_TITLE_LENGTH),
+  body: storedTextSchema.max(MAX_MEMO_BODY_LENGTH),
   pinned: z.boolean(),
   updatedAt: timestampSchema,
 });

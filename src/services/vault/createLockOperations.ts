@@ -7,10 +7,11 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import type { DraftStorage } from './createDraftStorage';
 import type { VaultSession } from './createVaultSession';
 import {
-  createKeyForEmptyVault,
+  createKeyForNewVault,
   createKeyFromRecoveryBlock,
   type DataKeySourceResult,
   getKeyFromKeyStore,
+  type InitialContent,
   type UnlockAttempt,
 } from './dataKeySources';
 
@@ -47,8 +48,8 @@ export interface LockOperations {
   unlock: (preferredSlot?: KeySlotName) => Promise<UnlockResult>;
   /** Re-encrypts the recovery block's entries under a new data key, and unlocks. */
   recoverWithPassphrase: (passphrase: string) => Promise<UnlockResult>;
-  /** Erases a locked vault and unlocks an empty one. Call it only after the user confirms. */
-  createNewVault: () => Promise<UnlockResult>;
+  /** Erases a locked vault and unlocks a new one. Call it only after the user confirms. */
+  createNewVault: (initialContent?: InitialContent) => Promise<UnlockResult>;
   lock: (reason?: LockReason) => void;
   /** `listener` runs after each call of `lock`, also when the vault was locked already. */
   subscribeToLock: (listener: (reason: LockReason) => void) => void;
@@ -139,6 +140,7 @@ export function createLockOperations(
     unlock: unlockVault,
     recoverWithPassphrase: (passphrase) =>
       runUnlock((attempt) => createKeyFromRecoveryBlock(context, attempt, passphrase)),
-    createNewVault: () => runUnlock((attempt) => createKeyForEmptyVault(context, attempt)),
+    createNewVault: (initialContent) =>
+      runUnlock((attempt) => createKeyForNewVault(context, attempt, initialContent)),
   };
 }

@@ -5,7 +5,12 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { createDataKey } from './createDataKey';
 import type { DataKeyResult } from './keySlots';
 import { readDataKey } from './readDataKey';
-import { decryptRecoveryBlock, readRecoveryBlockRow, writeRecoveryBlock } from './recoveryBlock';
+import {
+  type DecryptedRecoveryBlock,
+  decryptRecoveryBlock,
+  readRecoveryBlockRow,
+  writeRecoveryBlock,
+} from './recoveryBlock';
 import { createVaultCipher } from './vaultCipher';
 import { readVaultRow, writeEntryRows } from './vaultQueries';
 
@@ -15,7 +20,24 @@ export interface UnlockAttempt {
   isAborted: () => boolean;
 }
 
+/** A backup whose entries and passphrase a new vault starts with. */
+export interface InitialContent {
+  backup: DecryptedRecoveryBlock;
+  /** Runs in the transaction that stores the new key, while the vault is still empty. */
+  writeOtherData: () => void;
+}
+
 export type DataKeySourceResult = DataKeyResult | { status: 'wrongPassphrase' };
+
+function writeBlockContent(
+  { database, cryptoProvider }: ServiceContext,
+  dataKey: Uint8Array,
+  content: DecryptedRecoveryBlock,
+): void {
+  const dataCipher = createVaultCipher(cryptoProvider, dataKey);
+  writeEntryRows(database, dataCipher, content.entries);
+  writeRecoveryBlock(database, dataCipher, content);
+}
 
 /** Only a database without a vault gets a new key: an invalidated keystore looks like an empty one. */
 export function getKeyFromKeyStore(
@@ -23,7 +45,7 @@ export function getKeyFromKeyStore(
   attempt: UnlockAttempt,
   preferredSlot: KeySlotName,
 ): Promise<DataKeyResult> {
-  if (!readVaultRow(context.database)) return createKeyForEmptyVault(context, attempt);
+  if (!readVaultRow(context.database)) return createKeyForNewVault(context, attempt);
   const otherSlot = preferredSlot === 'biometric' ? 'screenLock' : 'biometric';
   return readDataKey(
     context,
@@ -32,17 +54,21 @@ export function getKeyFromKeyStore(
   );
 }
 
-export function createKeyForEmptyVault(
+export function createKeyForNewVault(
   context: ServiceContext,
   attempt: UnlockAttempt,
+  initialContent?: InitialContent,
 ): Promise<DataKeyResult> {
   const { database, cryptoProvider } = context;
   return createDataKey(context, {
     ...attempt,
     vaultId: cryptoProvider.createUuid(),
-    writeContent() {
+    writeContent(dataKey) {
       database.delete(vaultEntriesTable).run();
       database.delete(vaultRecoveryBlocksTable).run();
+      if (!initialContent) return;
+      initialContent.writeOtherData();
+      writeBlockContent(context, dataKey, initialContent.backup);
     },
   });
 }
@@ -62,10 +88,6 @@ export async function createKeyFromRecoveryBlock(
   return createDataKey(context, {
     ...attempt,
     vaultId: vaultRow.id,
-    writeContent(dataKey) {
-      const dataCipher = createVaultCipher(cryptoProvider, dataKey);
-      writeEntryRows(database, dataCipher, result.entries);
-      writeRecoveryBlock(database, dataCipher, result);
-    },
+    writeContent: (dataKey) => writeBlockContent(context, dataKey, result),
   }).finally(() => result.backupKey.backupCipher.key.fill(0));
 }
