@@ -47,12 +47,27 @@ export const scenarios: Scenario[] = [
       await selectPanelOption('Billing calls', 'fail');
       await pressButton(/^Buy for/);
       await captureScreen('upgrade-purchase-failed');
+      await pressButton('Restore purchases');
+      await captureScreen('upgrade-restore-failed');
       await selectPanelOption('Billing calls', 'timeout');
       await pressButton(/^Buy for/);
       await captureScreen('upgrade-purchasing');
       await pressButton('Close');
       await pressButton(/^Remove ads/);
       await captureScreen('upgrade-loading');
+    },
+  },
+  {
+    name: 'upgrade restore',
+    dataSet: null,
+    async runSteps({ captureScreen, openTab, pressButton, togglePanelCheckbox }) {
+      await openTab('Settings');
+      await pressButton(/^Remove ads/);
+      await togglePanelCheckbox('Owns lifetime');
+      await pressButton('Restore purchases');
+      await captureScreen('upgrade-restored');
+      await pressButton('Done');
+      await captureScreen('settings-upgraded');
     },
   },
   {

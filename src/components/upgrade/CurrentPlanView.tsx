@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
@@ -15,7 +14,7 @@ import { useServices } from '@/providers/ServicesContext';
 import type { PlanId } from '@/schemas/upgrade';
 
 import { EntitlementCheckBanner } from './EntitlementCheckBanner';
-import { PurchaseForm } from './PurchaseForm';
+import { PurchaseView } from './PurchaseView';
 import { UpgradeLayout } from './UpgradeLayout';
 
 const SUBSCRIBER_OFFER: PlanId[] = ['lifetime'];
@@ -31,10 +30,32 @@ export function CurrentPlanView({ planId }: CurrentPlanViewProps): ReactNode {
   const [isOfferOpen, setIsOfferOpen] = useState(false);
   const isSubscription = planId !== 'lifetime';
   const { name, terms } = PLAN_LABELS[planId];
+
+  if (isOfferOpen) {
+    return (
+      <PurchaseView
+        headline={{ prefix: 'Switch to ', highlight: 'Lifetime' }}
+        message="Pay once, then cancel your subscription in your app store. It won’t stop by itself."
+        offeredPlanIds={SUBSCRIBER_OFFER}
+      />
+    );
+  }
   return (
     <UpgradeLayout
       headline={{ prefix: 'Thank ', highlight: 'you' }}
       message="The ads are gone, and your purchase supports the app."
+      footer={
+        <>
+          <Button label="Done" onPress={navigation.goBack} />
+          {isSubscription && adapters.billing && (
+            <Button
+              label="Switch to Lifetime"
+              variant="link"
+              onPress={() => setIsOfferOpen(true)}
+            />
+          )}
+        </>
+      }
     >
       <RowGroup>
         <Row
@@ -58,29 +79,9 @@ export function CurrentPlanView({ planId }: CurrentPlanViewProps): ReactNode {
         <Banner
           tint="grey"
           icon="information-circle"
-          message={
-            isOfferOpen
-              ? 'After buying Lifetime, cancel your subscription in your app store.'
-              : 'Change or cancel your plan under Subscriptions in your app store.'
-          }
+          message="Change or cancel your plan under Subscriptions in your app store."
         />
-      )}
-      {isOfferOpen ? (
-        <PurchaseForm offeredPlanIds={SUBSCRIBER_OFFER} />
-      ) : (
-        <View style={styles.actions}>
-          <Button label="Done" onPress={navigation.goBack} />
-          {isSubscription && adapters.billing && (
-            <Button
-              label="Switch to Lifetime"
-              variant="link"
-              onPress={() => setIsOfferOpen(true)}
-            />
-          )}
-        </View>
       )}
     </UpgradeLayout>
   );
 }
-
-const styles = StyleSheet.create({ actions: { marginTop: 'auto' } });

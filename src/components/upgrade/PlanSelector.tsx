@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconTile } from '@/components/ui/IconTile';
+import { IconIllustration } from '@/components/ui/IconIllustration';
 import { SPACING } from '@/constants/theme';
 import type { PlanSelection } from '@/hooks/upgrade/usePlanSelection';
 
@@ -27,10 +27,9 @@ export function PlanSelector({ selection, isLocked }: PlanSelectorProps): ReactN
   if (selection.status === 'failed') {
     return (
       <EmptyState
-        illustration={<IconTile icon="cloud-offline" tint="amber" />}
-        title="The plans didn’t load"
-        message="Check your connection, then try again."
-        action={{ label: 'Retry', icon: 'refresh', onPress: selection.reloadPlans }}
+        illustration={<IconIllustration icon="cloud-offline" tint="amber" />}
+        title="Plans didn’t load"
+        message="Check your connection."
       />
     );
   }
@@ -49,4 +48,4 @@ export function PlanSelector({ selection, isLocked }: PlanSelectorProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ options: { flexGrow: 1, gap: SPACING.md } });
+const styles = StyleSheet.create({ options: { gap: SPACING.md } });

@@ -8,38 +8,57 @@ import { Headline } from '@/components/ui/Headline';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
-interface UpgradeLayoutProps {
+const LOGO_SIZE = 96;
+
+export interface UpgradeHeading {
   headline: { prefix: string; highlight: string };
   message: string;
+}
+
+interface UpgradeLayoutProps extends UpgradeHeading {
+  /** Stays visible above `footer`, whatever the scroll position. */
+  notice?: ReactNode;
+  footer: ReactNode;
   children: ReactNode;
 }
 
-/** The header scrolls with the content, because it would leave no room on a short screen. */
-export function UpgradeLayout({ headline, message, children }: UpgradeLayoutProps): ReactNode {
+/** The header scrolls with the content, because it would leave no room at a large font size. */
+export function UpgradeLayout({
+  headline,
+  message,
+  notice,
+  footer,
+  children,
+}: UpgradeLayoutProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const topInset = Math.max(useSafeAreaInsets().top, SPACING.sm);
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen>
-      <View style={[styles.statusBarBackground, { height: insets.top }]} />
-      <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
+      <View style={[styles.statusBarBackground, { height: topInset }]} />
+      <View style={[styles.closeButton, { top: topInset + SPACING.sm }]}>
         <IconButton icon="close" label="Close" variant="header" onPress={navigation.goBack} />
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.header}>
-          <Logo size={84} />
+          <View style={!isShortWindow && styles.largeLogo}>
+            <Logo size={isShortWindow ? MIN_TOUCH_SIZE : LOGO_SIZE} />
+          </View>
           <Headline {...headline} align="center" />
           <AppText color="textSecondaryOnHeader" align="center" style={styles.message}>
             {message}
           </AppText>
         </View>
-        <View style={[styles.body, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-          {children}
-        </View>
+        <View style={styles.body}>{children}</View>
       </ScrollView>
+      {notice && <View style={styles.notice}>{notice}</View>}
+      <ScreenFooter>{footer}</ScreenFooter>
     </Screen>
   );
 }
@@ -51,13 +70,14 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingTop: SPACING.xxxl,
-    paddingHorizontal: SPACING.xl,
-    paddingBottom: SPACING.xxl,
+    padding: SPACING.xl,
+    paddingTop: SPACING.sm,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
     backgroundColor: colors.header,
   },
+  largeLogo: { paddingTop: SPACING.xxl },
   message: { maxWidth: 300 },
-  body: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  body: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xs },
+  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 }));

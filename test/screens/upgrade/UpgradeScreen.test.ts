@@ -32,7 +32,7 @@ describe('plans', () => {
 
     await flushEffects(10_000);
 
-    expect(screen.getByText('The plans didn’t load')).toBeOnTheScreen();
+    expect(screen.getByText('Plans didn’t load')).toBeOnTheScreen();
   });
 
   test('Retry loads the plans after a failure', async () => {

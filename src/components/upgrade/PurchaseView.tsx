@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -11,6 +10,7 @@ import type { Plan } from '@/interfaces/Billing';
 import type { PlanId } from '@/schemas/upgrade';
 
 import { PlanSelector } from './PlanSelector';
+import { type UpgradeHeading, UpgradeLayout } from './UpgradeLayout';
 
 const NOTICE_BANNERS: Record<PurchaseNotice, ComponentProps<typeof Banner>> = {
   purchaseFailed: {
@@ -35,43 +35,52 @@ const NOTICE_BANNERS: Record<PurchaseNotice, ComponentProps<typeof Banner>> = {
   },
 };
 
-interface PurchaseFormProps {
+interface PurchaseViewProps extends UpgradeHeading {
   offeredPlanIds: readonly PlanId[];
 }
 
-export function PurchaseForm({ offeredPlanIds }: PurchaseFormProps): ReactNode {
+export function PurchaseView({ offeredPlanIds, ...heading }: PurchaseViewProps): ReactNode {
   const selection = usePlanSelection(offeredPlanIds);
-  const { selectedPlan } = selection;
+  const { status, selectedPlan, reloadPlans } = selection;
+  const isSubscription = selectedPlan && selectedPlan.id !== 'lifetime';
   const { isPurchasing, isRestoring, notice, purchasePlan, restorePurchases } = usePurchaseFlow({
     onRestored: () => showToast({ message: 'Purchase restored' }),
   });
   return (
-    <>
-      <PlanSelector selection={selection} isLocked={isPurchasing} />
-      {notice && <Banner {...NOTICE_BANNERS[notice]} />}
-      {selectedPlan && selectedPlan.id !== 'lifetime' && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          Renews until you cancel it in your app store.
-        </AppText>
-      )}
-      <View>
-        {selectedPlan && (
+    <UpgradeLayout
+      {...heading}
+      notice={notice ? <Banner {...NOTICE_BANNERS[notice]} /> : isSubscription && <RenewalTerms />}
+      footer={
+        <>
+          {status === 'failed' && <Button label="Retry" icon="refresh" onPress={reloadPlans} />}
+          {selectedPlan && (
+            <Button
+              label={isPurchasing ? 'Waiting for the store…' : getPurchaseLabel(selectedPlan)}
+              isBusy={isPurchasing}
+              isDisabled={isRestoring}
+              onPress={() => purchasePlan(selectedPlan.id)}
+            />
+          )}
           <Button
-            label={isPurchasing ? 'Waiting for the store…' : getPurchaseLabel(selectedPlan)}
-            isBusy={isPurchasing}
-            isDisabled={isRestoring}
-            onPress={() => purchasePlan(selectedPlan.id)}
+            label="Restore purchases"
+            variant="link"
+            isBusy={isRestoring}
+            isDisabled={isPurchasing}
+            onPress={restorePurchases}
           />
-        )}
-        <Button
-          label="Restore purchases"
-          variant="link"
-          isBusy={isRestoring}
-          isDisabled={isPurchasing}
-          onPress={restorePurchases}
-        />
-      </View>
-    </>
+        </>
+      }
+    >
+      <PlanSelector selection={selection} isLocked={isPurchasing} />
+    </UpgradeLayout>
+  );
+}
+
+function RenewalTerms(): ReactNode {
+  return (
+    <AppText variant="caption" color="textSecondary" align="center">
+      Renews until you cancel it in your app store.
+    </AppText>
   );
 }
 
