@@ -14,6 +14,9 @@ export const scenarios: Scenario[] = [
       await captureScreen('settings-currency-invalid');
       await enterText('Another symbol', 'AED');
       await pressButton('Save');
+      await pressButton(/^Default reminder time/);
+      await captureScreen('settings-reminder-time');
+      await page.keyboard.press('Escape');
       await pressButton(/^Appearance/);
       await captureScreen('settings-appearance');
       await pressButton('Done');

@@ -15,6 +15,7 @@ import { currencyFormSchema } from '@/schemas/settings';
 import { createFormatters } from '@/utils/createFormatters';
 
 const COMMON_OPTIONS = COMMON_CURRENCY_SYMBOLS.map((symbol) => ({ value: symbol, label: symbol }));
+const LOCALE_OPTION_VALUE = 'deviceLocale';
 const EXAMPLE_PRICE_CENTS = 1250;
 
 function getCustomSymbol(savedSymbol: string | null): string {
@@ -33,6 +34,7 @@ export function CurrencySheet({ onClose }: CurrencySheetProps): ReactNode {
     defaultValues: { currencySymbol: getCustomSymbol(savedSymbol) },
   });
   const { isDirty } = form.formState;
+  const selectedValue = isDirty ? null : (savedSymbol ?? LOCALE_OPTION_VALUE);
   const validValues = currencyFormSchema.safeParse(useWatch({ control: form.control })).data;
   const { formatCents } = createFormatters(
     adapters.locale,
@@ -56,15 +58,18 @@ export function CurrencySheet({ onClose }: CurrencySheetProps): ReactNode {
       <View>
         <OptionGrid
           options={[
-            { value: 'locale', label: `Same as phone (${adapters.locale.currencySymbol})` },
+            {
+              value: LOCALE_OPTION_VALUE,
+              label: `Same as phone (${adapters.locale.currencySymbol})`,
+            },
           ]}
-          value={savedSymbol === null ? 'locale' : null}
+          value={selectedValue}
           columnCount={1}
           onChange={() => saveSymbol(null)}
         />
         <OptionGrid
           options={COMMON_OPTIONS}
-          value={savedSymbol}
+          value={selectedValue}
           columnCount={4}
           onChange={saveSymbol}
         />
@@ -78,7 +83,7 @@ export function CurrencySheet({ onClose }: CurrencySheetProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={isDirty ? () => submitForm() : undefined}
       />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Adapters } from '@/interfaces/Adapters';
 import { createFakeAdSlot } from '@dev/fakes/createFakeAdSlot';
-import { createTestDevice, TEST_LOCALE } from '@test/support/createTestDevice';
+import { createTestDevice, createTestServices, TEST_LOCALE } from '@test/support/createTestDevice';
 import { renderAppWithAds, startApp } from '@test/support/upgradeFixtures';
 import {
   enterText,
@@ -71,6 +71,10 @@ describe('currency symbol', () => {
     [' ', 'Enter a symbol'],
     ['dollars', 'Use 6 characters or fewer'],
     ['10 kr', 'Enter the symbol without numbers'],
+    ['١٠ kr', 'Enter the symbol without numbers'],
+    ['.', 'That sign is used in amounts. Try another.'],
+    ['-', 'That sign is used in amounts. Try another.'],
+    ['x', 'That sign is used in amounts. Try another.'],
   ])('rejects %j with "%s"', async (text, expectedMessage) => {
     await renderSettings();
     await pressButton(/^Currency symbol/);
@@ -78,6 +82,15 @@ describe('currency symbol', () => {
     await submitText('Another symbol', text);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('the return key in the unchanged field shows no error', async () => {
+    await renderSettings();
+    await pressButton(/^Currency symbol/);
+
+    await submitText('Another symbol', '');
+
+    expect(screen.queryByText('Enter a symbol')).toBeNull();
   });
 
   test('asks before it discards a typed symbol', async () => {
@@ -108,6 +121,24 @@ test('applies the dark appearance at once', async () => {
   await pressControl('radio', 'Dark');
 
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#F2F2F2' });
+});
+
+test('applies the appearance to native dialogs', async () => {
+  const { device } = await renderSettings();
+  await pressButton(/^Appearance/);
+
+  await pressControl('radio', 'Dark');
+
+  expect(device.fakes.latestCalls.getState().nativeAppearance).toBe('dark');
+});
+
+test('applies the saved appearance to native dialogs on start-up', async () => {
+  const services = await createTestServices();
+  services.preferences.updatePreferences({ appearance: 'light' });
+
+  await startApp(services.device);
+
+  expect(services.device.fakes.latestCalls.getState().nativeAppearance).toBe('light');
 });
 
 describe('with the disk full', () => {
