@@ -1,6 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { CHECKLIST_WIDGET } from '@dev/widgets/launcherWidgets';
+import {
+  createConnectedServices,
+  getDriveBackups,
+  setDriveCondition,
+} from '@test/support/backupFixtures';
 import { createTestServices } from '@test/support/createTestDevice';
 import { addWidget, createListWidgetFixture } from '@test/support/widgetFixtures';
 
@@ -46,6 +51,28 @@ test('the reminder of a checked item is cancelled before the task ends', async (
 
   const { pendingRequests } = device.fakes.notificationScheduler.store.getState();
   expect(pendingRequests).toMatchObject([{ title: 'Bread' }]);
+});
+
+test('the due backup that a new process starts is written before the task ends', async () => {
+  const services = await createConnectedServices();
+  services.preferences.updatePreferences({ backupEnabled: true });
+  delayMethod(services.device.fakes.driveStore, 'put');
+
+  await addWidget(services, CHECKLIST_WIDGET, () => createTestServices(services.device));
+
+  expect(getDriveBackups(services)).toHaveLength(1);
+});
+
+test('a tap does not retry a failed backup', async () => {
+  const fixture = await createListWidgetFixture(['Milk']);
+  await fixture.backup.connectDrive();
+  setDriveCondition(fixture, 'offline');
+  await fixture.backup.runBackup();
+  setDriveCondition(fixture, 'online');
+
+  await fixture.widget.tapControl('Check Milk');
+
+  expect(getDriveBackups(fixture)).toHaveLength(0);
 });
 
 test('an update from Android draws an unchanged widget again', async () => {

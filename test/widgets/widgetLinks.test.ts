@@ -95,6 +95,19 @@ describe('the birthdays widget', () => {
   });
 });
 
+test.each([
+  ['tuckbox://list/1', 'tuckbox://person/2'],
+  ['tuckbox://person/2', 'tuckbox://list/1'],
+])('opening %s again pops the screen of %s', async (firstUrl, secondUrl) => {
+  const { linkSource } = (await renderApp()).device.fakes;
+  await runInApp(() => linkSource.openUrl(firstUrl));
+  await runInApp(() => linkSource.openUrl(secondUrl));
+
+  await runInApp(() => linkSource.openUrl(firstUrl));
+
+  expect(screen.getAllByText(/not found$/, { includeHiddenElements: true })).toHaveLength(1);
+});
+
 describe('the vault', () => {
   test.each([
     'tuckbox://vault',
