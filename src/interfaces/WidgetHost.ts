@@ -26,6 +26,6 @@ export interface WidgetSnapshot extends WidgetInstance {
 export interface WidgetHost {
   /** Resolves to an empty array on iOS. */
   getInstances: (widgetName: WidgetName) => Promise<WidgetInstance[]>;
-  /** Does nothing when the widget has been removed. */
+  /** Also resolves when the widget has been removed or the native draw fails. */
   drawWidget: (widgetName: WidgetName, snapshot: WidgetSnapshot) => Promise<void>;
 }

@@ -62,9 +62,7 @@ export function WidgetListPicker({
   return (
     <Screen>
       <ScreenHeader title="Choose a list" onBack={onCancel}>
-        <AppText color="textSecondaryOnHeader">
-          Check off its items right on your home screen.
-        </AppText>
+        <AppText color="textSecondaryOnHeader">Your widget shows what’s left on it.</AppText>
         {activeLists.length >= MIN_SEARCHABLE_LIST_COUNT && (
           <SearchField label="Search lists" query={query} onChangeQuery={setQuery} />
         )}

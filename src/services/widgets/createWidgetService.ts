@@ -62,17 +62,21 @@ export function createWidgetService(
   const checklistUpdater = createWidgetUpdater(context, 'ChecklistWidget', readChecklistContent);
   const birthdaysUpdater = createWidgetUpdater(context, 'BirthdaysWidget', readBirthdaysContent);
 
-  async function updateWidgets(): Promise<void> {
-    await Promise.all([checklistUpdater.updateInstances(), birthdaysUpdater.updateInstances()]);
+  async function redrawAllWidgets(): Promise<void> {
+    await Promise.all([
+      checklistUpdater.redrawAllInstances(),
+      birthdaysUpdater.redrawAllInstances(),
+    ]);
   }
 
   listItems.store.subscribe(() => failedSaveWidgetIds.clear());
   listItems.store.subscribe(checklistUpdater.updateInstances);
   lists.store.subscribe(checklistUpdater.updateInstances);
   birthdays.store.subscribe(birthdaysUpdater.updateInstances);
-  preferences.store.subscribe(updateWidgets);
-  appLifecycle.subscribe('resume', updateWidgets);
-  void updateWidgets();
+  preferences.store.subscribe(redrawAllWidgets);
+  // Android does not report a failed draw, such as an image that a full disk could not store.
+  appLifecycle.subscribe('resume', redrawAllWidgets);
+  void redrawAllWidgets();
 
   return {
     getSelectedListId,

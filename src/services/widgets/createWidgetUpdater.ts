@@ -10,6 +10,7 @@ interface WidgetUpdater {
   updateInstances: () => Promise<void>;
   /** As `updateInstances`, but draws `widgetId` even if its snapshot is unchanged. */
   redrawInstance: (widgetId: string) => Promise<void>;
+  redrawAllInstances: () => Promise<void>;
 }
 
 export function createWidgetUpdater(
@@ -36,8 +37,7 @@ export function createWidgetUpdater(
         await updateInstance(instance);
       }
     } catch {
-      // The write that triggered this update is committed. The next update draws every instance.
-      drawnJsonByWidgetId.clear();
+      // The write that triggered this update is committed. The next update retries the draw.
     }
   });
 
@@ -45,6 +45,10 @@ export function createWidgetUpdater(
     updateInstances,
     redrawInstance(widgetId) {
       drawnJsonByWidgetId.delete(widgetId);
+      return updateInstances();
+    },
+    redrawAllInstances() {
+      drawnJsonByWidgetId.clear();
       return updateInstances();
     },
   };

@@ -34,11 +34,12 @@ test('a change to another list causes no draw', async () => {
   expect(drawWidget).not.toHaveBeenCalled();
 });
 
-test('a draw that failed is repeated on resume', async () => {
+test.each([
+  ['is rejected', () => Promise.reject(new Error('drawWidget failed'))],
+  ['fails without an error', () => Promise.resolve()],
+])('a draw that %s is repeated on resume', async (_description, failDraw) => {
   const { widget, device, lists, list } = await createListWidgetFixture();
-  jest
-    .spyOn(device.fakes.widgetHost, 'drawWidget')
-    .mockRejectedValueOnce(new Error('drawWidget failed'));
+  jest.spyOn(device.fakes.widgetHost, 'drawWidget').mockImplementationOnce(failDraw);
   lists.updateList(list.id, { title: 'Saturday' });
   await widget.readTree();
 
