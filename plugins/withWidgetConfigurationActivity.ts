@@ -15,6 +15,8 @@ export default function withWidgetConfigurationActivity(config: ExpoConfig): Exp
       // Left mounted in the background, its React root would take the app's back action and toasts.
       'android:noHistory': 'true',
       'android:excludeFromRecents': 'true',
+      // Applying the Appearance setting changes uiMode, which would recreate the activity.
+      'android:configChanges': 'uiMode',
       // The library derives a widget's size from the current orientation.
       'android:screenOrientation': 'portrait',
       'android:windowSoftInputMode': 'adjustResize',

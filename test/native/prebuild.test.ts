@@ -114,6 +114,12 @@ describe('Android', () => {
     expect(activity.$['android:noHistory']).toBe('true');
   });
 
+  test('does not recreate the configuration activity when the appearance is applied', async () => {
+    const activity = await readActivity('.WidgetConfigurationActivity');
+
+    expect(activity.$['android:configChanges']).toContain('uiMode');
+  });
+
   test('bundles exactly the fonts that the widgets use', () => {
     const fontFileNames = Object.values(SAMPLE_WIDGET_CONTENTS)
       .map((content) =>
