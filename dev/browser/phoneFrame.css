@@ -44,11 +44,16 @@ body * {
     background: #d9dadd;
   }
 
+  /* A fixed height keeps the panel's top edge still when a section opens. */
+  html > body,
+  html > aside {
+    height: min(844px, 100vh - 48px);
+  }
+
   /* The transform makes the frame the containing block of fixed-position elements. */
   html body {
     flex: none;
     width: 390px;
-    height: min(844px, 100vh - 48px);
     overflow: clip;
     border-radius: 36px;
     background: #000;
@@ -56,5 +61,10 @@ body * {
       0 0 0 8px #000,
       0 24px 60px #00000059;
     transform: translateZ(0);
+  }
+
+  /* Flattens the app before it is clipped. Otherwise lower layers show at the rounded corners. */
+  #root {
+    mask: linear-gradient(#000, #000);
   }
 }

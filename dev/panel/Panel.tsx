@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import type { PanelProps } from './PanelProps';
 import { AdSection } from './sections/AdSection';
 import { BillingSection } from './sections/BillingSection';
-import { ContactSection } from './sections/ContactSection';
 import { CameraSection } from './sections/CameraSection';
+import { ContactSection } from './sections/ContactSection';
 import { DataSection } from './sections/DataSection';
 import { DriveSection } from './sections/DriveSection';
 import { KeyStoreSection } from './sections/KeyStoreSection';
@@ -24,7 +24,7 @@ export function Panel(props: PanelProps): ReactNode {
       />
       <div className="panel" data-open={isOpen}>
         <h1>Developer panel</h1>
-        <p>Controls the stand-ins for the phone. It is not part of the app.</p>
+        <p>Controls the fakes. It is not part of the app.</p>
         <DataSection {...props} />
         <NotificationSection {...props} />
         <KeyStoreSection {...props} />

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 
 interface SectionProps {
   title: string;
+  /** Shown beside the title, also while the section is closed. */
+  statusText?: string;
   isInitiallyOpen?: boolean;
   children: ReactNode;
 }
 
-export function Section({ title, isInitiallyOpen, children }: SectionProps): ReactNode {
+/** Sections share one `name`, so opening one closes the others. */
+export function Section({ title, statusText, isInitiallyOpen, children }: SectionProps): ReactNode {
   return (
-    <details open={isInitiallyOpen}>
-      <summary>{title}</summary>
+    <details name="panel-section" open={isInitiallyOpen}>
+      <summary>
+        {title} <small>{statusText}</small>
+      </summary>
       <div className="panel-section">{children}</div>
     </details>
   );

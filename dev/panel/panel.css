@@ -2,7 +2,7 @@
 .system-prompt {
   color: #111;
   font:
-    14px/1.4 Outfit_400Regular,
+    13px/1.4 Outfit_400Regular,
     system-ui,
     sans-serif;
 }
@@ -11,7 +11,7 @@
   box-sizing: border-box;
   width: 340px;
   max-height: min(844px, 100vh - 48px);
-  padding: 20px 20px 8px;
+  padding: 20px 20px 4px;
   overflow-y: auto;
   border-radius: 20px;
   background: #fff;
@@ -39,15 +39,42 @@
 }
 
 .panel summary {
-  padding: 10px 0;
-  font-family: Outfit_600SemiBold, system-ui, sans-serif;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 9px 2px 9px 0;
+  font:
+    14px Outfit_600SemiBold,
+    system-ui,
+    sans-serif;
   cursor: pointer;
+}
+
+.panel summary small {
+  margin-left: auto;
+  color: #666;
+  font:
+    13px Outfit_400Regular,
+    system-ui,
+    sans-serif;
+}
+
+.panel summary::after {
+  content: '';
+  padding: 3px;
+  border: solid #666;
+  border-width: 0 2px 2px 0;
+  rotate: -45deg;
+}
+
+.panel [open] > summary::after {
+  rotate: 45deg;
 }
 
 .panel-section {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: 6px;
   padding-bottom: 12px;
 }
 
@@ -60,14 +87,15 @@
   align-items: center;
   justify-content: space-between;
   width: 100%;
+  min-height: 24px;
 }
 
 .panel button,
 .panel select,
 .system-prompt button {
-  padding: 6px 12px;
+  padding: 5px 8px;
   border: 1px solid #c4c4c4;
-  border-radius: 999px;
+  border-radius: 8px;
   background: #fff;
   color: inherit;
   font: inherit;
@@ -79,25 +107,34 @@
   background: #ececec;
 }
 
-.panel .panel-link {
-  padding: 0;
-  border: 0;
-  color: #666;
-  text-decoration: underline;
+.panel-section > button {
+  flex-grow: 1;
+}
+
+.panel select {
+  width: 132px;
 }
 
 .panel input {
+  width: 16px;
+  height: 16px;
+  margin: 0;
   accent-color: #007a33;
+}
+
+.panel code {
+  color: #111;
+  font: inherit;
+  user-select: all;
 }
 
 .panel ul {
   width: 100%;
-  max-height: 180px;
+  max-height: 187px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
   list-style: none;
-  font-size: 13px;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
@@ -106,7 +143,20 @@
   display: none;
 }
 
+.panel li button {
+  display: block;
+  width: 100%;
+  padding: 2px 0;
+  border: 0;
+  border-radius: 0;
+  overflow: hidden;
+  text-align: left;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .panel time {
+  margin-right: 4px;
   color: #007a33;
   font-variant-numeric: tabular-nums;
 }
@@ -136,6 +186,7 @@
   min-width: 112px;
   min-height: 48px;
   margin: 8px 4px 0;
+  border-radius: 999px;
   font-size: 16px;
 }
 

@@ -12,7 +12,7 @@ interface AdSectionProps {
 export function AdSection({ adSlot }: AdSectionProps): ReactNode {
   const state = useStore(adSlot.store);
   return (
-    <Section title={`Ads (${state.loadCount} requested)`}>
+    <Section title="Ads" statusText={`${state.loadCount} requested`}>
       <SelectControl
         label="Ad loads"
         options={['fill', 'fail', 'slow']}

@@ -16,7 +16,7 @@ export function BillingSection({ fakes }: PanelProps): ReactNode {
   }
 
   return (
-    <Section title="Billing">
+    <Section title="Billing" statusText={state.entitlements.join(', ')}>
       <SelectControl
         label="Billing calls"
         options={['succeed', 'fail', 'timeout']}

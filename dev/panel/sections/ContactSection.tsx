@@ -1,3 +1,4 @@
+import { formatCount } from '@/utils/formatCount';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,7 +10,7 @@ export function ContactSection({ fakes }: PanelProps): ReactNode {
   const { store } = fakes.contactSource;
   const state = useStore(store);
   return (
-    <Section title={`Contacts (${state.contacts.length})`}>
+    <Section title="Contacts" statusText={formatCount(state.contacts.length, 'contact')}>
       <SelectControl
         label="Contacts permission"
         options={['requestable', 'granted', 'limited', 'blocked']}

@@ -2,10 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { resetBrowserStorage } from '@dev/browser/browserStorage';
-import { CheckboxControl, Section } from '@dev/panel/controls';
+import { CheckboxControl } from '@dev/panel/controls';
 import type { PanelProps } from '@dev/panel/PanelProps';
 import { loadSampleData } from '@dev/sampleData/loadSampleData';
 import type { SampleDataSet } from '@dev/sampleData/SampleDataSet';
+import { SAMPLE_PASSPHRASE } from '@dev/sampleData/samplePassphrase';
 
 export function DataSection({ fakes, sqlite, loadServices }: PanelProps): ReactNode {
   const { isDiskFull, isOpenFailing } = useStore(sqlite.store);
@@ -26,11 +27,14 @@ export function DataSection({ fakes, sqlite, loadServices }: PanelProps): ReactN
   }
 
   return (
-    <Section title="Data" isInitiallyOpen>
+    <div className="panel-section">
       <button onClick={() => loadDataSet('typical')}>Load sample data</button>
       <button onClick={() => loadDataSet('extreme')}>Load long values</button>
       <button onClick={resetBrowserStorage}>Reset</button>
       {statusText && <p role="status">{statusText}</p>}
+      <p>
+        Sample passphrase: <code>{SAMPLE_PASSPHRASE}</code>
+      </p>
       <CheckboxControl
         label="Disk full"
         isChecked={isDiskFull}
@@ -41,6 +45,6 @@ export function DataSection({ fakes, sqlite, loadServices }: PanelProps): ReactN
         isChecked={isOpenFailing}
         onChange={(value) => sqlite.store.setState({ isOpenFailing: value })}
       />
-    </Section>
+    </div>
   );
 }

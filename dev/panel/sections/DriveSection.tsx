@@ -1,3 +1,4 @@
+import { formatCount } from '@/utils/formatCount';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -10,7 +11,7 @@ export function DriveSection({ fakes: { driveStore } }: PanelProps): ReactNode {
   const { store } = driveStore;
   const state = useStore(store);
   return (
-    <Section title="Drive">
+    <Section title="Drive" statusText={formatCount(Object.keys(state.files).length, 'file')}>
       <SelectControl
         label="Drive condition"
         options={DRIVE_CONDITIONS}
@@ -23,7 +24,6 @@ export function DriveSection({ fakes: { driveStore } }: PanelProps): ReactNode {
         value={state.pickerResponse}
         onChange={(pickerResponse) => store.setState({ pickerResponse })}
       />
-      <p>Files: {Object.keys(state.files).length}</p>
       <button onClick={resetAllExceptDrive}>New phone, same drive</button>
     </Section>
   );

@@ -13,7 +13,7 @@ export function NotificationSection({ fakes }: PanelProps): ReactNode {
     (first, second) => first.triggerAtMs - second.triggerAtMs,
   );
   return (
-    <Section title={`Notifications (${requests.length} scheduled)`} isInitiallyOpen>
+    <Section title="Notifications" statusText={`${requests.length} scheduled`} isInitiallyOpen>
       <SelectControl
         label="Notification permission"
         options={['requestable', 'granted', 'blocked']}
@@ -34,9 +34,8 @@ export function NotificationSection({ fakes }: PanelProps): ReactNode {
       <ul aria-label="Scheduled notifications">
         {requests.map(({ identifier, title, triggerAtMs, url }) => (
           <li key={identifier}>
-            <time>{format(triggerAtMs, 'yyyy-MM-dd HH:mm')}</time> {title}{' '}
-            <button className="panel-link" onClick={() => fakes.linkSource.openUrl(url)}>
-              Tap
+            <button title={`Tap “${title}”`} onClick={() => fakes.linkSource.openUrl(url)}>
+              <time>{format(triggerAtMs, 'yyyy-MM-dd HH:mm')}</time> {title}
             </button>
           </li>
         ))}

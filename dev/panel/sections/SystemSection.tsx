@@ -10,6 +10,7 @@ export function SystemSection({ fakes }: PanelProps): ReactNode {
     <Section title="System">
       <button onClick={() => fakes.appLifecycle.emitEvent('background')}>Go to background</button>
       <button onClick={() => fakes.appLifecycle.emitEvent('resume')}>Resume</button>
+      <p>The Escape key closes a sheet, as Android’s back action does.</p>
       <ul aria-label="Latest system calls">
         {Object.entries(latestCalls).map(([name, value]) => (
           <li key={name}>
