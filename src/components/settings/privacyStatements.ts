@@ -42,7 +42,8 @@ export const OUTGOING_DATA_STATEMENTS: PrivacyStatement[] = [
   {
     icon: 'sync',
     subject: 'Your phone’s own backup',
-    description: 'An iPhone backup can include Tuckbox’s data. The vault stays encrypted in it.',
+    description:
+      'Android’s backup leaves Tuckbox out. An iPhone’s can include your lists, birthdays and notes, and your vault in encrypted form.',
   },
   {
     icon: 'stats-chart',
