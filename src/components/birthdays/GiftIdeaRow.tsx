@@ -24,12 +24,14 @@ export function GiftIdeaRow({ form: { control }, index, onDelete }: GiftIdeaRowP
   const { field: text, fieldState } = useController({ control, name: `giftIdeas.${index}.text` });
   const { field: given } = useController({ control, name: `giftIdeas.${index}.given` });
   const [isEditing, setIsEditing] = useState(false);
+  const isBlank = text.value.trim() === '';
+  const label = isBlank ? 'Empty idea' : text.value;
   return (
     <GiftIdeaLayout
       error={fieldState.error?.message}
       leading={
         <Checkbox
-          label={`Given: ${text.value}`}
+          label={`Given: ${label}`}
           isChecked={given.value}
           onChange={given.onChange}
         />
@@ -37,7 +39,7 @@ export function GiftIdeaRow({ form: { control }, index, onDelete }: GiftIdeaRowP
       trailing={
         <>
           {given.value && <Badge label="Given" />}
-          <IconButton icon="close" label={`Delete ${text.value}`} onPress={onDelete} />
+          <IconButton icon="close" label={`Delete ${label}`} onPress={onDelete} />
         </>
       }
     >
@@ -56,13 +58,13 @@ export function GiftIdeaRow({ form: { control }, index, onDelete }: GiftIdeaRowP
           />
         </FieldOutline>
       ) : (
-        <Touchable aria-label={`Edit ${text.value}`} onPress={() => setIsEditing(true)}>
+        <Touchable aria-label={`Edit ${label}`} onPress={() => setIsEditing(true)}>
           <AppText
             font="medium"
-            color={given.value ? 'textSecondary' : 'text'}
+            color={given.value || isBlank ? 'textSecondary' : 'text'}
             style={[styles.text, given.value && styles.givenText]}
           >
-            {text.value}
+            {label}
           </AppText>
         </Touchable>
       )}

@@ -205,6 +205,15 @@ describe('gift ideas', () => {
     expect(await saveGiftIdeas(services)).toMatchObject([{ text: 'Oolong' }, { text: 'Scarf' }]);
   });
 
+  test('keep a label when their text is cleared', async () => {
+    await openSavedPerson({ giftIdeas });
+    await pressButton('Edit Tea');
+
+    await enterText('Gift idea', '');
+
+    expect(screen.getByRole('button', { name: 'Delete Empty idea' })).toBeOnTheScreen();
+  });
+
   test('can be deleted', async () => {
     const services = await openSavedPerson({ giftIdeas });
 
