@@ -21,7 +21,8 @@ const FOLDED_CHARACTERS: Record<string, string> = {
 };
 
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
-const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+// Combining accents, and the soft hyphens and zero-width spaces that pasted text can contain.
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f\u00ad\u200b]/g;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Folds case, accents, full-width forms, curly quotes and dashes. */
@@ -31,6 +32,6 @@ export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(COMBINING_ACCENT_PATTERN, '')
+    .replace(IGNORED_CHARACTER_PATTERN, '')
     .replace(FOLDED_CHARACTER_PATTERN, (character) => FOLDED_CHARACTERS[character] ?? character);
 }
