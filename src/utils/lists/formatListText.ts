@@ -2,7 +2,7 @@ import type { DecimalSeparator } from '@/interfaces/DeviceLocale';
 import type { List, ListItem } from '@/schemas/lists';
 
 import { formatDecimal } from './formatDecimal';
-import { removeListMarkers } from './removeListMarkers';
+import { removeBulletAndCheckbox } from './removeListMarkers';
 import { LINE_BREAK_PATTERN, NOTE_MARKER } from './splitItemLines';
 
 type SharedItem = Pick<ListItem, 'name' | 'quantity' | 'unitPrice' | 'checked' | 'note'>;
@@ -32,6 +32,6 @@ export function formatListText(
       ...noteLines.map((line) => `    ${NOTE_MARKER} ${line}`),
     ];
   });
-  // A heading that starts with a list marker would be parsed as an item.
-  return [`${removeListMarkers(title)}:`, ...itemLines].join('\n');
+  // A heading that starts with a bullet or a checkbox would be parsed as an item.
+  return [`${removeBulletAndCheckbox(title)}:`, ...itemLines].join('\n');
 }

@@ -1,5 +1,7 @@
 import type { DecimalSeparator } from '@/interfaces/DeviceLocale';
 
+import { normalizeNumberText } from './normalizeNumberText';
+
 const DIGITS_PATTERN = /^\d*$/;
 // The two-digit groups are those of Indian notation, as in 1,29,999.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’])(?:\d{2,3}\1){0,6}\d{3}$/;
@@ -17,7 +19,7 @@ function findDecimalIndex(text: string, decimalSeparator: DecimalSeparator): num
  * also group thousands, as in "1,299", it is decimal only if it equals `decimalSeparator`.
  */
 export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): number | null {
-  const normalizedText = text.normalize('NFKC');
+  const normalizedText = normalizeNumberText(text);
   const decimalIndex = findDecimalIndex(normalizedText, decimalSeparator);
   const integerPart = normalizedText.slice(0, decimalIndex);
   const fractionPart = normalizedText.slice(decimalIndex + 1);

@@ -10,6 +10,11 @@ import {
 import type { PriceFormat } from './parsePrice';
 import { splitItemLines } from './splitItemLines';
 
+// A longer line is prose, and searching it for amounts would slow down each keystroke.
+const MAX_PRICED_LINE_LENGTH = 2000;
+// The middle column of a spreadsheet row: name, tab, quantity, tab, price.
+const QUANTITY_COLUMN_PATTERN = /(?<=\S)\t(\d{1,3})(?=\t[^\t\r\n]{0,30}$)/gm;
+
 interface ItemTextOptions extends PriceFormat {
   listKind: List['kind'];
   isNumberKept?: boolean;
@@ -21,14 +26,18 @@ export type ItemTextResult =
   | { status: 'priceOutOfRange'; lineCount: number; itemName: string };
 
 function parseLine(line: string, options: ItemTextOptions): ParsedItem {
-  if (options.listKind === 'todo') return createPlainItem(line);
+  if (options.listKind === 'todo' || line.length > MAX_PRICED_LINE_LENGTH) {
+    return createPlainItem(line);
+  }
   if (options.isNumberKept) return parseItemLineKeepingNumber(line, options);
   return parseItemLine(line, options.decimalSeparator, options.currencySymbol);
 }
 
 /** Parses typed or pasted `text` into one item per line. One invalid line refuses all of it. */
 export function parseItemText(text: string, options: ItemTextOptions): ItemTextResult {
-  const lines = splitItemLines(text);
+  const lines = splitItemLines(
+    options.listKind === 'todo' ? text : text.replace(QUANTITY_COLUMN_PATTERN, ' ×$1'),
+  );
   const lineCount = lines.length;
   if (lineCount > MAX_PASTED_LINE_COUNT) return { status: 'tooManyLines', lineCount };
 
