@@ -13,6 +13,11 @@ export function roundToCents(amount: number | Decimal): number {
 
 /** Rounds half up in decimal arithmetic: 1.5 × 0.99 is 149 cents, where binary floats give 148. */
 export function calculateLineTotalCents(quantity: number, unitPrice: number): number {
+  // Each check sums the whole list, and most lines are exact in much faster integer arithmetic.
+  const unitPriceCents = Math.round(unitPrice * 100);
+  if (Number.isInteger(quantity) && unitPriceCents / 100 === unitPrice) {
+    return unitPriceCents * quantity;
+  }
   return roundToCents(new Decimal(unitPrice).times(quantity));
 }
 
