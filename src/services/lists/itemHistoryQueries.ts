@@ -1,9 +1,10 @@
-import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_HISTORY_ENTRY_COUNT, MAX_SUGGESTION_COUNT } from '@/constants/lists';
 import type { Database } from '@/database/Database';
 import { itemHistoryTable, listItemsTable } from '@/database/tables/lists';
 import type { ItemHistoryEntry, List, ListItem } from '@/schemas/lists';
+import { getQueryWords } from '@/utils/getQueryWords';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 import { readList } from './listItemQueries';
@@ -27,27 +28,39 @@ export function recordItemHistory(database: Database, listId: string, items: Lis
   const list = readList(database, listId);
   if (!list || items.length === 0) return;
   const lastUsedAt = new Date().toISOString();
-  const entries = items.slice(-MAX_HISTORY_ENTRY_COUNT).map(({ name, unitPrice }) => ({
-    normalizedName: normalizeSearchText(name),
-    name,
-    unitPrice,
-    lastUsedAt,
-    listKind: list.kind,
-  }));
-  database
+  const upsertStatement = database
     .insert(itemHistoryTable)
-    .values(entries)
+    .values({
+      normalizedName: sql.placeholder('normalizedName'),
+      name: sql.placeholder('name'),
+      unitPrice: sql.placeholder('unitPrice'),
+      listKind: list.kind,
+      lastUsedAt,
+    })
     .onConflictDoUpdate({
       target: itemHistoryTable.normalizedName,
       set: {
         name: sql`excluded.name`,
-        listKind: sql`excluded.list_kind`,
         unitPrice: sql`coalesce(excluded.unit_price, ${itemHistoryTable.unitPrice})`,
+        listKind: list.kind,
         lastUsedAt,
       },
+      // A name has one entry, so a task must not replace the shopping entry and hide its price.
+      setWhere: eq(itemHistoryTable.listKind, 'todo').if(list.kind === 'todo'),
     })
-    .run();
+    .prepare();
+  for (const { name, unitPrice } of items.slice(-MAX_HISTORY_ENTRY_COUNT)) {
+    upsertStatement.run({ normalizedName: normalizeSearchText(name), name, unitPrice });
+  }
   deleteOldestEntries(database);
+}
+
+/** The SQL form of `createSearchFilter`. One JSON parameter avoids SQLite's expression limit. */
+function createQueryCondition(query: string): SQL {
+  return sql`not exists (
+    select 1 from json_each(${JSON.stringify(getQueryWords(query))})
+    where instr(${itemHistoryTable.normalizedName}, value) = 0
+  )`;
 }
 
 /**
@@ -76,7 +89,7 @@ export function readSuggestions(
     .where(
       and(
         eq(listKind, list.kind),
-        ...normalizedQuery.split(/\s+/).map((word) => sql`instr(${normalizedName}, ${word}) > 0`),
+        createQueryCondition(query),
         notInArray(sql`lower(${name})`, excludedNames),
       ),
     )

@@ -100,6 +100,20 @@ test('does not suggest shopping items on a to-do list', async () => {
   );
 });
 
+test('a task with the same name leaves the shopping suggestion', async () => {
+  const { lists, listItems, getSuggestions } = await createHistory({ name: 'Soap', unitPrice: 2 });
+
+  listItems.addItems(lists.createList({ title: 'Packing', kind: 'todo' }).id, [{ name: 'Soap' }]);
+
+  expect(getSuggestions('so')).toMatchObject([{ name: 'Soap', unitPrice: 2 }]);
+});
+
+test('a query of 2,000 words finds nothing', async () => {
+  const { getSuggestions } = await createHistory({ name: 'Milk' });
+
+  expect(getSuggestions(createItemNames(2000).join(' '))).toEqual([]);
+});
+
 test('deletes the oldest entry past 2,000', async () => {
   const { getSuggestions } = await createHistory(
     { name: 'Milk' },
