@@ -62,23 +62,25 @@ export function ItemEntryField({
   }
 
   function submitDraft(): void {
-    if (draft.result.status !== 'parsed') {
+    const result = draft.parseLatestText();
+    if (result.status !== 'parsed') {
       adapters.haptics.playNotification('error');
       return;
     }
-    const { items } = draft.result;
+    const { items } = result;
     if (items.length > 1) addPastedItems(items);
     else if (items[0]) addItem(items[0]);
   }
 
   function handleTextChange(text: string): void {
-    if (isLineBreakInsertion(draft.text, text)) {
+    const previousText = draft.getLatestText();
+    if (isLineBreakInsertion(previousText, text)) {
       submitDraft();
       return;
     }
     setText(text);
-    if (draft.text !== '') return;
-    const result = draft.parseText(text);
+    if (previousText !== '') return;
+    const result = draft.parseLatestText();
     if (result.status === 'parsed' && result.items.length > 1) addPastedItems(result.items);
   }
 

@@ -1,35 +1,51 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 import type { List } from '@/schemas/lists';
 import { type ItemTextResult, parseItemText } from '@/utils/lists/parseItemText';
 
 import { usePriceFormat } from './usePriceFormat';
 
-export interface ItemDraft {
+interface DraftInput {
   text: string;
-  result: ItemTextResult;
   /** Reset by `setText`, because the next number typed may be the price. */
   isNumberKept: boolean;
-  setText: (text: string) => void;
-  toggleNumberKept: () => void;
-  /** Parses `text` by the rules of the list, without changing the draft. */
-  parseText: (text: string) => ItemTextResult;
 }
 
-/** The text of the entry field and its parsed items. */
+export interface ItemDraft extends DraftInput {
+  result: ItemTextResult;
+  setText: (text: string) => void;
+  toggleNumberKept: () => void;
+  getLatestText: () => string;
+  parseLatestText: () => ItemTextResult;
+}
+
+/**
+ * The text of the entry field and its parsed items. React Native dispatches queued events without
+ * rendering between them, so event handlers must call `getLatestText` and `parseLatestText`.
+ */
 export function useItemDraft(listKind: List['kind']): ItemDraft {
   const format = usePriceFormat();
-  const [{ text, isNumberKept }, setDraft] = useState({ text: '', isNumberKept: false });
-  const result = useMemo(
-    () => parseItemText(text, { ...format, listKind, isNumberKept }),
-    [text, format, listKind, isNumberKept],
+  const [input, setInput] = useState<DraftInput>({ text: '', isNumberKept: false });
+  const latestInputRef = useRef(input);
+  const parseInput = useCallback(
+    ({ text, isNumberKept }: DraftInput) =>
+      parseItemText(text, { ...format, listKind, isNumberKept }),
+    [format, listKind],
   );
+  const result = useMemo(() => parseInput(input), [parseInput, input]);
+
+  function updateInput(nextInput: DraftInput): void {
+    latestInputRef.current = nextInput;
+    setInput(nextInput);
+  }
+
   return {
-    text,
+    ...input,
     result,
-    isNumberKept,
-    setText: (nextText) => setDraft({ text: nextText, isNumberKept: false }),
-    toggleNumberKept: () => setDraft({ text, isNumberKept: !isNumberKept }),
-    parseText: (otherText) => parseItemText(otherText, { ...format, listKind }),
+    setText: (text) => updateInput({ text, isNumberKept: false }),
+    toggleNumberKept: () =>
+      updateInput({ ...latestInputRef.current, isNumberKept: !input.isNumberKept }),
+    getLatestText: () => latestInputRef.current.text,
+    parseLatestText: () => parseInput(latestInputRef.current),
   };
 }

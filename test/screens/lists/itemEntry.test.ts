@@ -40,6 +40,30 @@ describe('typing', () => {
     expect(getRowNames()).toEqual(['Oat milk']);
   });
 
+  test('return adds the last keystroke too, when both arrive before a render', async () => {
+    const { readSavedItems } = await renderList();
+    await enterText('New item', 'Milk 3.4');
+
+    await runInApp(() => {
+      fireEvent.changeText(getEntryField(), 'Milk 3.49');
+      fireEvent(getEntryField(), 'submitEditing');
+    });
+
+    expect(readSavedItems()).toMatchObject([{ unitPrice: 3.49 }]);
+  });
+
+  test('return adds one item, when it arrives twice before a render', async () => {
+    await renderList();
+    await enterText('New item', 'Milk');
+
+    await runInApp(() => {
+      fireEvent(getEntryField(), 'submitEditing');
+      fireEvent(getEntryField(), 'submitEditing');
+    });
+
+    expect(getRowNames()).toEqual(['Milk']);
+  });
+
   test('"Keep in name" keeps the number in the name', async () => {
     const { readSavedItems } = await renderList();
     await enterText('New item', 'Nappies size 4');
