@@ -23,6 +23,33 @@ export const scenarios: Scenario[] = [
       await captureScreen('lists-quantity-hint');
       await enterText('New item', 'Rice 3.20\nPasta\nYacht 1000000000\nTea');
       await captureScreen('lists-price-refused');
+      await enterText('New item', 'Rice\n'.repeat(1001));
+      await captureScreen('lists-paste-refused');
+      await enterText('New item', `${'Hand-finished solid oak worktop '.repeat(5)}x2 149.99`);
+      await captureScreen('lists-long-entry');
+      await pressButton('Back');
+      await captureScreen('lists-discard-entry');
+    },
+  },
+  {
+    name: 'lists template without lists',
+    dataSet: null,
+    async runSteps({ captureScreen, pressButton, pressControl, submitText }) {
+      await pressButton('Create a list');
+      await pressControl('radio', 'To-do');
+      await submitText('List name', 'Packing');
+      await captureScreen('lists-todo-empty');
+      await submitText('New item', 'Passport');
+      await pressButton('List menu');
+      await pressButton('Save as template');
+      await pressButton('List menu');
+      await pressButton('Rename');
+      await captureScreen('lists-rename');
+      await pressButton('Save');
+      await pressButton('List menu');
+      await pressButton('Delete list');
+      await pressButton('Delete');
+      await captureScreen('lists-only-templates');
     },
   },
   {

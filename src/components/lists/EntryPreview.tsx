@@ -11,9 +11,18 @@ import { formatExampleLine } from '@/utils/lists/formatExampleLine';
 import type { ParsedItem } from '@/utils/lists/parseItemLine';
 import type { ItemTextResult } from '@/utils/lists/parseItemText';
 
+const MAX_PREVIEW_NAME_LENGTH = 30;
+
 interface EntryPreviewProps {
   listKind: List['kind'];
   result: ItemTextResult;
+}
+
+/** Keeps the end of `name`, which shows where the name stops and the amounts start. */
+function truncateName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_PREVIEW_NAME_LENGTH) return name;
+  return `…${characters.slice(-MAX_PREVIEW_NAME_LENGTH).join('').trimStart()}`;
 }
 
 function formatError(
@@ -25,7 +34,7 @@ function formatError(
     return `That’s ${formatNumber(result.lineCount)} lines. Paste up to ${limit} at a time.`;
   }
   const message = `Prices go up to ${formatNumber(MAX_UNIT_PRICE)}.`;
-  return result.lineCount === 1 ? message : `${message} Check “${result.itemName}”.`;
+  return result.lineCount === 1 ? message : `${message} Check “${truncateName(result.itemName)}”.`;
 }
 
 function formatHint(listKind: List['kind'], itemCount: number, formatters: Formatters): string {
@@ -62,7 +71,7 @@ function ItemPreview({ item }: ItemPreviewProps): ReactNode {
   return (
     <>
       <AppText variant="caption" color="textSecondaryOnHeader">
-        {name}
+        {truncateName(name)}
         {unitPrice === null && quantity !== 1 && ` · ×${formatNumber(quantity)}`}
         {unitPrice !== null && (
           <>

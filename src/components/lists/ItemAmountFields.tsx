@@ -16,7 +16,8 @@ import { QuantityField } from './QuantityField';
 
 // The decimal pads have no minus key, which a coupon needs.
 const PRICE_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-const MIN_FIELD_WIDTH = 130;
+const MIN_QUANTITY_WIDTH = 146;
+const MIN_PRICE_WIDTH = 120;
 
 interface ItemAmountFieldsProps {
   form: ItemForm;
@@ -37,11 +38,13 @@ export function ItemAmountFields({ form }: ItemAmountFieldsProps): ReactNode {
     amounts && amounts.unitPrice !== null
       ? formatCents(calculateLineTotalCents(amounts.quantity, amounts.unitPrice))
       : null;
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
     <>
       <View style={styles.fields}>
-        <QuantityField form={form} containerStyle={fieldStyle} />
+        <QuantityField
+          form={form}
+          containerStyle={{ flexGrow: 1, flexBasis: MIN_QUANTITY_WIDTH * fontScale }}
+        />
         <FormTextField
           form={form}
           name="unitPrice"
@@ -51,7 +54,7 @@ export function ItemAmountFields({ form }: ItemAmountFieldsProps): ReactNode {
           placeholder="No price"
           keyboardType={PRICE_KEYBOARD_TYPE}
           selectTextOnFocus
-          containerStyle={fieldStyle}
+          containerStyle={{ flexGrow: 1, flexBasis: MIN_PRICE_WIDTH * fontScale }}
         />
       </View>
       <View accessible aria-label={`Line total ${totalText ?? 'none'}`}>

@@ -44,7 +44,7 @@ export function ItemEditSheet({ list, item, onClose }: ItemEditSheetProps): Reac
   const submitForm = form.handleSubmit(saveItem, (fieldErrors) => {
     // Focus scrolls an invalid text field into view, but the reminder chips cannot take focus.
     if (fieldErrors.reminderAt)
-      showToast({ outcome: 'error', message: 'That reminder time has passed.' });
+      showToast({ outcome: 'error', message: 'Pick a future time for the reminder.' });
   });
 
   function deleteItem(): void {

@@ -6,6 +6,9 @@ import { useServices } from '@/providers/ServicesContext';
 import { formatCount } from '@/utils/formatCount';
 import { type LocalDateTime, parseLocalDateTime } from '@/utils/lists/localDateTime';
 
+// No-break spaces move the whole phrase to the second line of a narrow screen.
+const COUNT_SUFFIX = ' to\u00A0tick\u00A0off';
+
 function getDayPeriod(hour: number): string {
   if (hour < 12) return 'morning';
   return hour < 18 ? 'afternoon' : 'evening';
@@ -22,5 +25,5 @@ export function ListsHeadline({ currentDateTime }: ListsHeadlineProps): ReactNod
     const hour = parseLocalDateTime(currentDateTime).getHours();
     return <Headline prefix="Good " highlight={getDayPeriod(hour)} />;
   }
-  return <Headline highlight={formatCount(uncheckedCount, 'thing')} suffix=" to tick off" />;
+  return <Headline highlight={formatCount(uncheckedCount, 'thing')} suffix={COUNT_SUFFIX} />;
 }

@@ -7,6 +7,7 @@ import { useCreateFromTemplate } from '@/hooks/lists/useCreateFromTemplate';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { List, ListItem } from '@/schemas/lists';
 import { formatCount } from '@/utils/formatCount';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatListTotal } from '@/utils/lists/summarizeList';
 
 interface TemplateActionsProps {
@@ -20,7 +21,7 @@ export function TemplateActions({ template, items }: TemplateActionsProps): Reac
   return (
     <>
       <AppText variant="caption" color="textSecondaryOnHeader" align="center">
-        {['Template', formatCount(items.length, 'item'), totalText].filter(Boolean).join(' · ')}
+        {joinDetails(['Template', formatCount(items.length, 'item'), totalText ?? ''])}
       </AppText>
       <Button
         label="Start a list from it"

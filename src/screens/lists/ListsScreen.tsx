@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@/components/ads/AdBanner';
 import { BackupAlert } from '@/components/backup/BackupAlert';
@@ -24,19 +24,17 @@ import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
 import { formatExampleLine } from '@/utils/lists/formatExampleLine';
 
-// In a shorter window, the illustration pushes the create button out of view.
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
-
 export function ListsScreen(): ReactNode {
   const navigation = useNavigation();
   const { lists } = useServices();
-  const { height: windowHeight } = useWindowDimensions();
   const formatters = useFormatters();
   const currentDateTime = useCurrentDateTime();
   const allLists = useStoreState(lists.store, (state) => state);
   const [isCreating, setIsCreating] = useState(false);
   const activeLists = allLists.filter((list) => !list.isTemplate);
   const templates = allLists.filter((list) => list.isTemplate);
+  const hasLists = activeLists.length > 0;
+  const templateCarousel = templates.length > 0 ? <TemplateCarousel templates={templates} /> : null;
   return (
     <Screen>
       <ScreenHeader
@@ -64,27 +62,27 @@ export function ListsScreen(): ReactNode {
         data={activeLists}
         renderItem={({ item }) => <ListCard list={item} currentDateTime={currentDateTime} />}
         contentContainerStyle={styles.content}
-        ListHeaderComponentStyle={styles.content}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
             <BackupAlert />
-            {activeLists.length > 0 && <SectionTitle title="Your lists" />}
+            {hasLists ? <SectionTitle title="Your lists" /> : templateCarousel}
           </>
         }
-        ListFooterComponent={
-          templates.length > 0 ? <TemplateCarousel templates={templates} /> : null
-        }
+        ListFooterComponent={hasLists ? templateCarousel : null}
         ListEmptyComponent={
-          <EmptyState
-            illustration={windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ListsIllustration />}
-            title="No lists yet"
-            message={`Type “${formatExampleLine(formatters)}” and watch the total add up as you shop.`}
-            action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}
-            secondaryAction={{
-              label: 'Restore from a backup',
-              onPress: () => navigation.navigate('Backup'),
-            }}
-          />
+          <View style={styles.emptyState}>
+            <EmptyState
+              illustration={<ListsIllustration />}
+              title="No lists yet"
+              message={`Type “${formatExampleLine(formatters)}” and watch the total add up as you shop.`}
+              action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}
+              secondaryAction={{
+                label: 'Restore from a backup',
+                onPress: () => navigation.navigate('Backup'),
+              }}
+            />
+          </View>
         }
       />
       {isCreating && (
@@ -103,4 +101,10 @@ export function ListsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  // zIndex keeps the header touchable where the empty state's padding overlaps it.
+  header: { gap: SPACING.md, zIndex: 1 },
+  // Cancels the list's gap and the empty state's padding, so both actions fit above the ad.
+  emptyState: { flexGrow: 1, marginVertical: -(SPACING.md + SPACING.xxl) },
+});

@@ -23,6 +23,14 @@ describe('typing', () => {
     expect(screen.getByText('Eggs · 2 × $4.25 = $8.50')).toBeOnTheScreen();
   });
 
+  test('previews only the end of a long name', async () => {
+    await renderList();
+
+    await enterText('New item', 'Hand-finished solid oak worktop with a sink 149');
+
+    expect(screen.getByText('…solid oak worktop with a sink · $149.00')).toBeOnTheScreen();
+  });
+
   test('clears the field after adding an item', async () => {
     await renderList();
 
