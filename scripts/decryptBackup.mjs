@@ -10,12 +10,11 @@ const KEY_BYTE_COUNT = 32;
 const TAG_BYTE_COUNT = 16;
 const MAX_ITERATION_COUNT = 10_000_000;
 
-function parseBackup(text) {
+function parseBackup(bytes) {
   try {
-    // trimStart also removes a byte-order mark.
-    return JSON.parse(text.trimStart());
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
-    throw new Error('The file is truncated or is not JSON');
+    throw new Error('The file is truncated or is not UTF-8 JSON');
   }
 }
 
@@ -68,7 +67,7 @@ function decryptEntries(key, { iv, cipher }) {
 
 async function printBackup(backupPath) {
   if (!backupPath) throw new Error('Usage: node decryptBackup.mjs <backup.json>');
-  const backup = parseBackup(readFileSync(backupPath, 'utf8'));
+  const backup = parseBackup(readFileSync(backupPath));
   validateHeader(backup);
   if (backup.vault) {
     const key = deriveKey(await readPassphrase(), backup.vault);

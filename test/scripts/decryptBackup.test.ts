@@ -14,10 +14,10 @@ import {
 const SCRIPT_PATH = path.join(__dirname, '../../scripts/decryptBackup.mjs');
 
 /** Runs a copy outside the project, where no package can be resolved. */
-function runScript(backupText: string, input: string) {
+function runScript(content: string | Buffer, input: string) {
   const directory = mkdtempSync(path.join(tmpdir(), 'tuckbox-'));
   copyFileSync(SCRIPT_PATH, path.join(directory, 'decryptBackup.mjs'));
-  writeFileSync(path.join(directory, 'backup.json'), backupText);
+  writeFileSync(path.join(directory, 'backup.json'), content);
   const options = { cwd: directory, input, encoding: 'utf8' } as const;
   const result = spawnSync(process.execPath, ['decryptBackup.mjs', 'backup.json'], options);
   rmSync(directory, { recursive: true });
@@ -53,11 +53,12 @@ test('needs no passphrase for a backup without a vault', async () => {
 test.each([
   ['The passphrase is wrong', readBackupV1Text()],
   ['truncated', readBackupV1Text().slice(0, 100)],
+  ['not UTF-8', Buffer.from('{"version":1,"installationId":"é"}', 'latin1')],
   ['not a Tuckbox backup', '{"version":1}'],
   ['version must be 1, received 2', '{"version":2,"installationId":"a"}'],
   ['iterationCount 10000001', readBackupV1Text().replace(/310000(?=\s*})/, '10000001')],
-])('fails with "%s"', (expectedMessage, backupText) => {
-  const result = runScript(backupText, 'not the passphrase\n');
+])('fails with "%s"', (expectedMessage, content) => {
+  const result = runScript(content, 'not the passphrase\n');
 
   expect(result).toMatchObject({
     status: 1,
