@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { BackupFile } from '@/schemas/backup';
 import { readBackupData } from '@/services/backup/backupQueries';
 import { readVaultSnapshot } from '@/services/backup/vaultSnapshot';
+import { SAMPLE_PASSPHRASE } from '@dev/sampleData/samplePassphrase';
 
 import { createTestDevice, createTestServices } from './createTestDevice';
 import { createUnlockedVault } from './vaultFixtures';
@@ -18,6 +19,25 @@ type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 
 export function readBackupV1Text() {
   return readFileSync(BACKUP_V1_PATH, 'utf8');
+}
+
+export function readBackupV1(): BackupFile {
+  return JSON.parse(readBackupV1Text());
+}
+
+export function restoreBackupV1({ backup }: TestServices, options = {}) {
+  return backup.restoreWithVault(readBackupV1(), {
+    scope: 'everything',
+    passphrase: SAMPLE_PASSPHRASE,
+    ...options,
+  });
+}
+
+/** Locks the vault, and loses its keys by removing the screen lock and setting a new one. */
+export function invalidateKeys({ vault, device }: TestServices) {
+  vault.lock();
+  device.fakes.keyStore.removeScreenLock();
+  device.fakes.keyStore.store.setState({ deviceSecurity: 'screenLock' });
 }
 
 /** Returns services with the list "Weekly" and a connected, empty drive. */
