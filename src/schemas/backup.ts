@@ -13,37 +13,40 @@ function getBase64Length(byteCount: number): number {
   return Math.ceil(byteCount / 3) * 4;
 }
 
-/** Stops at the first invalid row. `z.array` collects the issues of every row in a large file. */
-function createTableSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
+/**
+ * An array of rows with a unique `keyName`. It stops at the first invalid row, whereas `z.array`
+ * would collect the issues of every row in a large file.
+ */
+function createTableSchema<Row>(rowSchema: z.ZodType<Row>, keyName: keyof Row): z.ZodType<Row[]> {
   return z.custom<unknown[]>(Array.isArray).transform((values, context) => {
-    const rows: Row[] = [];
-    for (const value of values) {
+    const rowsByKey = new Map<unknown, Row>();
+    for (const [index, value] of values.entries()) {
       const result = rowSchema.safeParse(value);
-      if (!result.success) {
-        context.addIssue(`The row at index ${rows.length} is invalid`);
+      if (!result.success || rowsByKey.has(result.data[keyName])) {
+        const fieldPath = result.error?.issues[0]?.path ?? [keyName];
+        context.addIssue({ code: 'custom', path: [index, ...fieldPath] });
         return z.NEVER;
       }
-      rows.push(result.data);
+      rowsByKey.set(result.data[keyName], result.data);
     }
-    return rows;
+    return [...rowsByKey.values()];
   });
 }
 
 export const backupDataSchema = z.object({
-  lists: createTableSchema(listSchema),
-  items: createTableSchema(listItemSchema),
-  itemHistory: createTableSchema(itemHistorySchema),
-  persons: createTableSchema(personSchema),
-  gifts: createTableSchema(giftIdeaSchema),
-  memos: createTableSchema(memoSchema),
-  quotes: createTableSchema(quoteSchema),
+  lists: createTableSchema(listSchema, 'id'),
+  items: createTableSchema(listItemSchema, 'id'),
+  itemHistory: createTableSchema(itemHistorySchema, 'normalizedName'),
+  persons: createTableSchema(personSchema, 'id'),
+  gifts: createTableSchema(giftIdeaSchema, 'id'),
+  memos: createTableSchema(memoSchema, 'id'),
+  quotes: createTableSchema(quoteSchema, 'id'),
   preferences: preferencesSchema,
 });
 
 /** The fields that identify a backup of any version. */
 export const backupHeaderSchema = z.object({
-  version: z.int().positive(),
-  createdAt: z.string(),
+  version: z.unknown(),
   installationId: z.string(),
 });
 
@@ -63,7 +66,9 @@ export const backupFileSchema = z
       })
       .optional(),
   })
-  .refine(({ vaultId, vault }) => (vaultId === undefined) === (vault === undefined));
+  .refine(({ vaultId, vault }) => (vaultId === undefined) === (vault === undefined), {
+    path: ['vaultId'],
+  });
 
 export const restoreFormSchema = z.object({
   passphrase: z.string().min(1, 'Enter the passphrase that this backup was made with'),

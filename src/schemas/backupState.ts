@@ -2,11 +2,20 @@ import { z } from 'zod';
 
 import { DRIVE_FAILURES } from '@/interfaces/DriveError';
 
-import { backupDataSchema } from './backup';
+import type { BackupData } from './backup';
 import { timestampSchema } from './common';
 
-/** `mismatch` means that the file read back differs. `local` is an error on the phone itself. */
-const backupFailureSchema = z.enum([...DRIVE_FAILURES, 'mismatch', 'local']);
+/**
+ * `mismatch` means that the file read back differs. `invalidData` and `tooLarge` mean that a restore
+ * would refuse the file. `local` is any other error on the phone itself.
+ */
+const backupFailureSchema = z.enum([
+  ...DRIVE_FAILURES,
+  'mismatch',
+  'invalidData',
+  'tooLarge',
+  'local',
+]);
 
 const backupSummarySchema = z.object({
   fileId: z.string(),
@@ -26,7 +35,7 @@ export const driveStateSchema = z.object({
   lastBackup: backupSummarySchema.nullable(),
   /** Null unless the latest backup attempt failed. */
   failure: backupFailureSchema.nullable(),
-  /** True until this installation's first backup or restore. */
+  /** True until this installation's first backup or restore, or until it declines one. */
   isNewInstallation: z.boolean(),
   /** True once the user has chosen to back up without the vault. */
   isVaultOmissionAccepted: z.boolean(),
@@ -53,7 +62,8 @@ const vaultSnapshotSchema = z.object({
 
 /** What a restore replaced. A part that the restore left untouched is null. */
 export const restoreSnapshotSchema = z.object({
-  data: backupDataSchema.nullable(),
+  // These rows come from the database, and an undo must return even an invalid one.
+  data: z.custom<BackupData>().nullable(),
   vault: vaultSnapshotSchema.nullable(),
 });
 

@@ -2,31 +2,33 @@ import { screen } from '@testing-library/react-native';
 
 import {
   renderBackupScreen,
-  renderSettings,
   restoreEverything,
   submitNewPassphrase,
 } from '@test/support/backupActions';
 import {
   createBackedUpServices,
-  createConnectedServices,
   createReplacementServices,
   getDriveBackups,
   PASSPHRASE,
 } from '@test/support/backupFixtures';
 import { openTab, pressButton } from '@test/support/userActions';
+import { createUnlockedVault } from '@test/support/vaultFixtures';
+
+async function startFirstBackup() {
+  const services = await renderBackupScreen(await createUnlockedVault(['Harbour Bank']));
+  await pressButton('Connect your drive');
+  return services;
+}
 
 async function backUpWithNewPassphrase() {
-  const services = await renderSettings(await createConnectedServices(['Harbour Bank']));
-  await pressButton('Back up now');
+  const services = await startFirstBackup();
   await pressButton('Set a passphrase');
   await submitNewPassphrase(PASSPHRASE);
   return getDriveBackups(services);
 }
 
 test('check 11: backing up a vault without a passphrase asks for one', async () => {
-  const services = await renderSettings(await createConnectedServices(['Harbour Bank']));
-
-  await pressButton('Back up now');
+  const services = await startFirstBackup();
 
   expect(screen.getByRole('button', { name: 'Set a passphrase' })).toBeOnTheScreen();
   expect(getDriveBackups(services)).toEqual([]);

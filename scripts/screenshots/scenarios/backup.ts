@@ -40,6 +40,8 @@ export const scenarios: Scenario[] = [
       await captureScreen('backup-not-connected');
       await pickFile(context, '{"version":1,"createdAt"');
       await captureScreen('backup-truncated-file');
+      await pickFile(context, '{"version":1,"installationId":"a"}');
+      await captureScreen('backup-invalid-file');
       await pressButton('Connect your drive');
       await captureScreen('backup-empty');
       await pressButton('Back');
@@ -134,6 +136,9 @@ export const scenarios: Scenario[] = [
       await captureScreen('restore-done');
       await pressButton('Undo');
       await captureScreen('restore-undo');
+      await pressButton('Cancel');
+      await pressButton('Keep');
+      await captureScreen('restore-keep');
     },
   },
   {

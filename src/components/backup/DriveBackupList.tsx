@@ -18,7 +18,10 @@ import { BackupRow } from './BackupRow';
 const PLACEHOLDERS = {
   loading: { title: 'Looking for backups…', subtitle: 'This can take a moment' },
   failed: { title: 'Can’t see your backups', subtitle: 'They appear once the drive answers' },
-  success: { title: 'No backups in this folder', subtitle: 'Expected some? Try another folder.' },
+  success: {
+    title: 'No backups in this folder',
+    subtitle: 'Try another folder, or pick the file below',
+  },
 };
 
 interface DriveBackupListProps {

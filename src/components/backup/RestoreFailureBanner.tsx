@@ -13,7 +13,7 @@ const MESSAGES: Record<BannerFailure, string> = {
   noScreenLock:
     'The vault needs a screen lock on this phone. Set one, or restore without the vault and add it later.',
   failed:
-    'This phone didn’t release its vault key, so nothing was restored. Try again. If that keeps failing, rebuild the vault from this backup.',
+    'The vault on this phone wouldn’t unlock, so nothing was restored. Try again. If that keeps failing, start a new vault from this backup.',
   invalidContent: 'The vault in this backup is damaged. You can still restore without it.',
   error: 'Couldn’t restore. Free up some storage and try again.',
 };

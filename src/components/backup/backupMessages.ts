@@ -1,5 +1,5 @@
 import type { BackupFailure, BackupSummary } from '@/schemas/backupState';
-import type { BackupProblem } from '@/utils/backup/parseBackupText';
+import type { BackupProblem, InvalidBackup } from '@/utils/backup/parseBackupText';
 
 export const PRIVACY_NOTICE =
   'Lists, birthdays and notes are not encrypted in a backup. Only the vault is, with your passphrase.';
@@ -21,6 +21,14 @@ export const FAILURE_MESSAGES: Record<BackupFailure, { title: string; advice: st
     title: 'The backup didn’t save properly',
     advice: 'Your earlier backups are safe. Try again, or choose another folder.',
   },
+  invalidData: {
+    title: 'Can’t back up this phone',
+    advice: 'Something saved on this phone is damaged. Your earlier backups are safe.',
+  },
+  tooLarge: {
+    title: 'Too much to back up',
+    advice: 'A backup holds up to 100 MB. Delete some long notes, then try again.',
+  },
   local: {
     title: 'Backup didn’t finish',
     advice: 'Check that this phone has free storage, then try again.',
@@ -30,8 +38,8 @@ export const FAILURE_MESSAGES: Record<BackupFailure, { title: string; advice: st
 export const PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   tooLarge: 'It’s over 100 MB, which is more than a backup can be.',
   notBackup: 'It isn’t a Tuckbox backup. Look for a .json file whose name starts with “tuckbox”.',
-  wrongEncoding: 'It was saved again in another text encoding. Save it as UTF-8.',
-  truncated: 'It’s incomplete or damaged. It may not have finished uploading or downloading.',
+  notUtf8: 'It isn’t a Tuckbox backup, or it was saved again in an encoding other than UTF-8.',
+  truncated: 'It’s incomplete or damaged. It may be partly downloaded, or an edit broke its JSON.',
   newerVersion: 'It was made by a newer version of Tuckbox. Update the app to restore it.',
   invalidContent: 'It’s damaged: some of its data is missing or invalid.',
   brokenReferences: 'It’s damaged: it has items or gift ideas whose list or person is missing.',
@@ -41,6 +49,11 @@ export const PROBLEM_MESSAGES: Record<BackupProblem, string> = {
 export function describeFailure(failure: BackupFailure): string {
   const { title, advice } = FAILURE_MESSAGES[failure];
   return `${title}. ${advice}`;
+}
+
+export function describeRefusal({ problem, fieldPath }: InvalidBackup): string {
+  const message = `Can’t restore that file. ${PROBLEM_MESSAGES[problem]}`;
+  return fieldPath ? `${message} Check “${fieldPath}”.` : message;
 }
 
 export function describeVault({ vaultId }: BackupSummary): string {

@@ -37,9 +37,10 @@ export function useBackupActions(): BackupActions {
     showToast({ message: isOnDevice ? 'Copy saved on this phone only' : 'Backup saved' });
   }
 
-  function shareFile(): Promise<void> {
-    const message = 'Couldn’t create the file. Free up some storage and try again.';
-    return backup.shareBackupFile().catch(() => showToast({ outcome: 'error', message }));
+  async function shareFile(): Promise<void> {
+    const result = await backup.shareBackupFile();
+    if (result.status === 'failed')
+      showToast({ outcome: 'error', message: describeFailure(result.failure) });
   }
 
   function writeBackup(destination: Destination): Promise<void> {
@@ -65,10 +66,10 @@ export function useBackupActions(): BackupActions {
 
   function setPassphraseAndContinue(destination: Destination): void {
     setPromptDestination(null);
-    // The service itself replaces an existing drive backup when the passphrase is set.
-    const isAutomatic = destination === 'drive' && backup.store.getState().lastBackup !== null;
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
+      // The service itself replaces an existing drive backup when the passphrase is set.
+      const isAutomatic = destination === 'drive' && backup.store.getState().lastBackup !== null;
       if (!isAutomatic && !backup.isPassphraseNeeded())
         void runTask(() => writeBackup(destination));
     });

@@ -7,7 +7,7 @@ import type { BackupFile } from '@/schemas/backup';
 import type { BackupSummary } from '@/schemas/backupState';
 import type { ParseBackupResult } from '@/utils/backup/parseBackupText';
 
-import { describeFailure, PROBLEM_MESSAGES } from './backupMessages';
+import { describeFailure, describeRefusal } from './backupMessages';
 
 interface BackupSelection {
   /** A validated backup that awaits the user's confirmation. */
@@ -31,8 +31,7 @@ export function useBackupSelection(): BackupSelection {
   const [openingFileId, setOpeningFileId] = useState<string | null>(null);
 
   function selectParsedFile(result: ParseBackupResult): void {
-    if (result.status === 'invalid')
-      return showError(`Can’t restore that file. ${PROBLEM_MESSAGES[result.problem]}`);
+    if (result.status === 'invalid') return showError(describeRefusal(result));
     hideToast();
     setSelectedFile(result.file);
   }

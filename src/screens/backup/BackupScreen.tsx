@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupFileGroup } from '@/components/backup/BackupFileGroup';
 import { PRIVACY_NOTICE } from '@/components/backup/backupMessages';
 import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
 import { DriveBackupList } from '@/components/backup/DriveBackupList';
@@ -13,12 +14,9 @@ import { useBackupActions } from '@/components/backup/useBackupActions';
 import { useBackupSelection } from '@/components/backup/useBackupSelection';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useBackupStatus } from '@/hooks/backup/useBackupStatus';
 import { useStoreState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
@@ -40,7 +38,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           <IllustratedCard
             icon="cloud-upload"
             title="Lose your phone, not your data"
-            message="Choose a folder in your own cloud drive. Tuckbox backs up there weekly, and finds any backups it already holds."
+            message="Choose a folder in your own cloud drive. Tuckbox backs up there weekly, and finds any backups it already holds. Drive not listed? Use a backup file."
           >
             <Button
               label="Connect your drive"
@@ -66,21 +64,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           />
         )}
         <Banner icon="eye" tint="violet" message={PRIVACY_NOTICE} />
-        <SectionTitle title="Backup files" variant="rowTitle" />
-        <RowGroup>
-          <SettingsRow
-            icon="share"
-            title="Save a backup file"
-            subtitle="Works with any drive"
-            onPress={actions.shareBackupFile}
-          />
-          <SettingsRow
-            icon="document-text"
-            title="Restore from a file"
-            subtitle={selection.isPicking ? 'Opening…' : 'Pick one you saved earlier'}
-            onPress={selection.pickFile}
-          />
-        </RowGroup>
+        <BackupFileGroup isPicking={selection.isPicking} onPickFile={selection.pickFile} />
         {isConnected && <DriveSettings onChangeDirectory={actions.connectDrive} />}
       </ScreenScrollView>
       {actions.passphrasePrompt && <PassphrasePromptSheet {...actions.passphrasePrompt} />}

@@ -7,10 +7,10 @@ import type { ReadableStore } from '@/services/createLazyStore';
 import { findOfferedBackup } from '@/utils/backup/getBackupStatus';
 
 import type { BackupContext } from './BackupContext';
-import { serializeBackup } from './backupFile';
 import { countLocalData, readVaultSalt } from './backupQueries';
 import { createFailedResult } from './createFailedResult';
-import { refreshListing } from './listDriveBackups';
+import { refreshListing } from './refreshListing';
+import { serializeBackup } from './serializeBackup';
 import { type BackupStep, writeDriveBackup, type WriteResult } from './writeDriveBackup';
 
 /** `skipped` means that no drive is connected, there is no data, or a restore is on offer. */
@@ -22,12 +22,12 @@ type BackupTrigger = 'manual' | 'automatic';
 export interface BackupOperations {
   /** `step` is null while no backup is running. */
   progressStore: ReadableStore<{ step: BackupStep | null }>;
-  /** Never rejects. */
+  /** Also declines a restore offer. Never rejects. */
   runBackup: () => Promise<BackupResult>;
   /** Backs up after a week, a failure or a passphrase change. Never rejects. */
   runDueBackup: () => Promise<void>;
-  /** Opens the share sheet with a new backup file. */
-  shareBackupFile: () => Promise<void>;
+  /** Opens the share sheet with a new backup file. Never rejects. */
+  shareBackupFile: () => Promise<WriteResult>;
 }
 
 function isBackupDue(context: BackupContext): boolean {
@@ -79,17 +79,24 @@ export function createBackupOperations(context: BackupContext): BackupOperations
     }
   }
 
+  async function shareBackupFile(): Promise<WriteResult> {
+    const serialized = serializeBackup(context);
+    if (serialized.status === 'failed') return serialized;
+    const { name, bytes } = serialized;
+    await fileSharing.shareFile({ name, bytes, mimeType: BACKUP_MIME_TYPE });
+    return { status: 'success' };
+  }
+
   return {
     progressStore,
     runBackup() {
+      if (findOfferedBackup(session.store.getState()))
+        session.recordOutcome({ isNewInstallation: false });
       // The backup can wait behind a slow listing, and the tap needs a response before then.
       if (progressStore.getState().step === null) reportStep('preparing');
       return session.enqueueTask(() => runBackup('manual'));
     },
     runDueBackup: createCoalescedTask(() => session.enqueueTask(runDueBackup)),
-    async shareBackupFile() {
-      const { name, bytes } = serializeBackup(context);
-      await fileSharing.shareFile({ name, bytes, mimeType: BACKUP_MIME_TYPE });
-    },
+    shareBackupFile: () => shareBackupFile().catch(createFailedResult),
   };
 }

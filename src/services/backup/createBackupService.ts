@@ -34,7 +34,7 @@ function subscribeToPassphraseChange(context: BackupContext, listener: () => voi
   });
 }
 
-/** Runs a due backup on creation, on resume and after a passphrase change. */
+/** Runs a due backup on resume and after a passphrase change. `StartupBackup` runs one on start. */
 export function createBackupService(
   serviceContext: ServiceContext,
   dependencies: BackupDependencies,
@@ -46,7 +46,6 @@ export function createBackupService(
 
   appLifecycle.subscribe('resume', backupOperations.runDueBackup);
   subscribeToPassphraseChange(context, backupOperations.runDueBackup);
-  void backupOperations.runDueBackup();
 
   return {
     store: session.store,

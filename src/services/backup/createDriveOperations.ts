@@ -4,7 +4,7 @@ import type { BackupProblem } from '@/utils/backup/parseBackupText';
 import type { BackupContext } from './BackupContext';
 import { DISCONNECTED_STATE } from './createDriveSession';
 import { createFailedResult, type FailedResult } from './createFailedResult';
-import { refreshListing } from './listDriveBackups';
+import { refreshListing } from './refreshListing';
 
 export type RefreshResult = { status: 'success'; problems: BackupProblem[] } | FailedResult;
 

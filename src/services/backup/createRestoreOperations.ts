@@ -2,24 +2,25 @@ import { MAX_BACKUP_BYTE_COUNT } from '@/constants/backup';
 import type { DriveFile } from '@/interfaces/DriveStore';
 import type { BackupFile } from '@/schemas/backup';
 import type { UnlockStatus } from '@/services/vault/createLockOperations';
-import { type DecryptedRecoveryBlock, decryptRecoveryBlock } from '@/services/vault/recoveryBlock';
+import { decryptRecoveryBlock } from '@/services/vault/recoveryBlock';
+import { parseBackupBytes } from '@/utils/backup/parseBackupBytes';
 import type { ParseBackupResult } from '@/utils/backup/parseBackupText';
 
 import type { BackupContext } from './BackupContext';
-import { parseBackupBytes } from './backupFile';
 import { createCiphertextCodec } from './createCiphertextCodec';
 import type { FailedResult } from './createFailedResult';
-import { createRestoreWriter, type RestoreWriter } from './createRestoreWriter';
-import { readDriveBackup } from './listDriveBackups';
-import { replaceLostDataKey } from './replaceLostDataKey';
+import { createRestoreWriter, type RestoreWriter, type VaultRestore } from './createRestoreWriter';
+import { readDriveBackup } from './refreshListing';
 
 export interface VaultRestoreOptions {
-  /** `vaultOnly` merges entries by id, the newer one winning, and changes no other data. */
-  scope: 'everything' | 'vaultOnly';
+  scope: VaultRestore['scope'];
   passphrase: string;
-  /** Can erase a vault whose keys are lost. Set it only after the user confirms. */
+  /**
+   * For a vault whose keys are lost. Its entries survive if `passphrase` is also the local one, and
+   * are erased otherwise, so set it only after the user confirms.
+   */
   shouldReplaceLostKey?: boolean;
-  /** Checked after each wait. Returning true cancels the restore. */
+  /** Checked after the key derivation and after the unlock. Returning true cancels the restore. */
   isAborted?: () => boolean;
 }
 
@@ -30,13 +31,11 @@ type VaultRestoreResult = { status: 'success'; entryCount: number } | { status: 
 
 export interface RestoreOperations extends Pick<
   RestoreWriter,
-  'historyStore' | 'canRevertVault' | 'clearRestoreHistory'
+  'historyStore' | 'restoreWithoutVault' | 'canRevertVault' | 'clearRestoreHistory'
 > {
   readDriveBackup: (driveFile: DriveFile) => Promise<ParseBackupResult | FailedResult>;
   /** Rejects when the picked file cannot be read. */
   pickBackupFile: () => Promise<ParseBackupResult | { status: 'cancelled' }>;
-  /** Throws when the write fails. */
-  restoreWithoutVault: (file: BackupFile) => void;
   /** Decrypts the file's vault, unlocks, and only then writes. Never rejects. */
   restoreWithVault: (file: BackupFile, options: VaultRestoreOptions) => Promise<VaultRestoreResult>;
   /** Undoes the latest restore, after an unlock if that changes the vault. Never rejects. */
@@ -48,19 +47,22 @@ export function createRestoreOperations(context: BackupContext): RestoreOperatio
   const writer = createRestoreWriter(context);
 
   async function unlockAndWrite(
-    file: BackupFile,
-    content: DecryptedRecoveryBlock,
-    { scope, passphrase, shouldReplaceLostKey, isAborted }: VaultRestoreOptions,
+    restore: VaultRestore,
+    { passphrase, shouldReplaceLostKey, isAborted }: VaultRestoreOptions,
   ): Promise<VaultRestoreResult> {
-    if (isAborted?.()) return { status: 'cancelled' };
     const { status } = shouldReplaceLostKey
-      ? await replaceLostDataKey(vault, passphrase)
+      ? await vault.recoverWithPassphrase(passphrase)
       : await vault.unlock();
+    if (isAborted?.()) return { status: 'cancelled' };
+    const { hasPassphrase, isUnlocked } = vault.store.getState();
+    const isUnrecoverable = status === 'wrongPassphrase' || (status === 'failed' && !hasPassphrase);
+    if (shouldReplaceLostKey && isUnrecoverable) {
+      const entryCount = restore.content.entries.length;
+      return { status: await writer.restoreIntoNewVault(restore), entryCount };
+    }
     if (status !== 'success') return { status };
-    if (isAborted?.() || !vault.store.getState().isUnlocked) return { status: 'cancelled' };
-    if (scope === 'vaultOnly') return { status, entryCount: writer.mergeVault(file, content) };
-    writer.replaceData(file, content);
-    return { status, entryCount: content.entries.length };
+    if (!isUnlocked) return { status: 'cancelled' };
+    return { status, entryCount: writer.restoreIntoUnlockedVault(restore) };
   }
 
   async function restoreWithVault(
@@ -71,9 +73,12 @@ export function createRestoreOperations(context: BackupContext): RestoreOperatio
     const block = createCiphertextCodec(cryptoProvider).decodeBlock(file.vault);
     const result = await decryptRecoveryBlock(cryptoProvider, block, options.passphrase);
     if (result.status !== 'success') return result;
-    return unlockAndWrite(file, result, options).finally(() =>
-      result.backupKey.backupCipher.key.fill(0),
-    );
+    try {
+      if (options.isAborted?.()) return { status: 'cancelled' };
+      return await unlockAndWrite({ file, scope: options.scope, content: result }, options);
+    } finally {
+      result.backupKey.backupCipher.key.fill(0);
+    }
   }
 
   async function undoRestore(): Promise<{ status: UnlockStatus }> {
@@ -94,9 +99,9 @@ export function createRestoreOperations(context: BackupContext): RestoreOperatio
       const result = await filePicker.pickFile(MAX_BACKUP_BYTE_COUNT);
       if (result.status === 'cancelled') return result;
       if (result.status === 'tooLarge') return { status: 'invalid', problem: 'tooLarge' };
-      return parseBackupBytes(context, result.bytes);
+      return parseBackupBytes(result.bytes);
     },
-    restoreWithoutVault: (file) => writer.replaceData(file),
+    restoreWithoutVault: writer.restoreWithoutVault,
     restoreWithVault: (file, options) =>
       restoreWithVault(file, options).catch(() => ({ status: 'error' })),
     undoRestore: () => undoRestore().catch(() => ({ status: 'error' })),

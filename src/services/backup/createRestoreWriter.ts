@@ -1,7 +1,8 @@
 import type { BackupData, BackupFile } from '@/schemas/backup';
-import type { RestoreRecord } from '@/schemas/backupState';
+import type { RestoreRecord, RestoreScope } from '@/schemas/backupState';
 import { createLazyStore, type ReadableStore } from '@/services/createLazyStore';
 import { readPreferences } from '@/services/settings/preferenceQueries';
+import type { UnlockStatus } from '@/services/vault/createLockOperations';
 import type { DecryptedRecoveryBlock } from '@/services/vault/recoveryBlock';
 import { readVaultRow } from '@/services/vault/vaultQueries';
 
@@ -10,14 +11,22 @@ import { replaceBackupData } from './backupQueries';
 import { createRestoreHistory } from './createRestoreHistory';
 import { writeVaultSnapshot } from './vaultSnapshot';
 
-/** The synchronous part of a restore. Each write is one transaction, and throws when it fails. */
+export interface VaultRestore {
+  file: BackupFile;
+  /** `vaultOnly` merges entries by id, the newer one winning, and changes no other data. */
+  scope: Exclude<RestoreScope, 'withoutVault'>;
+  content: DecryptedRecoveryBlock;
+}
+
+/** Each write is one transaction. The synchronous ones throw when it fails. */
 export interface RestoreWriter {
   /** The restores that can be undone, newest first. */
   historyStore: ReadableStore<RestoreRecord[]>;
-  /** Leaves the vault untouched without `vaultContent`. */
-  replaceData: (file: BackupFile, vaultContent?: DecryptedRecoveryBlock) => void;
+  restoreWithoutVault: (file: BackupFile) => void;
   /** Returns the number of entries written. */
-  mergeVault: (file: BackupFile, vaultContent: DecryptedRecoveryBlock) => number;
+  restoreIntoUnlockedVault: (restore: VaultRestore) => number;
+  /** Erases a locked vault in the restore's transaction. Call it only after the user confirms. */
+  restoreIntoNewVault: (restore: VaultRestore) => Promise<UnlockStatus>;
   /** False if the latest restore left the vault untouched, or the data key has changed since. */
   canRevertVault: () => boolean;
   revertLatestRestore: () => void;
@@ -37,9 +46,19 @@ export function createRestoreWriter(context: BackupContext): RestoreWriter {
     replaceBackupData(database, { ...data, preferences: { ...data.preferences, backupEnabled } });
   }
 
+  function writeSnapshotAndData(file: BackupFile, scope: RestoreScope): void {
+    history.pushSnapshot(scope, file.createdAt);
+    if (scope !== 'vaultOnly') writeData(file.data);
+  }
+
   function invalidateStores(): void {
     for (const service of restorableServices) service.invalidateState();
     historyStore.invalidateState();
+  }
+
+  function publishRestore(scope: RestoreScope): void {
+    if (scope !== 'vaultOnly') session.recordOutcome({ isNewInstallation: false });
+    invalidateStores();
   }
 
   function canRevertVault(): boolean {
@@ -51,22 +70,28 @@ export function createRestoreWriter(context: BackupContext): RestoreWriter {
   return {
     historyStore,
     canRevertVault,
-    replaceData(file, vaultContent) {
-      function writeOtherData(): void {
-        history.pushSnapshot(vaultContent ? 'everything' : 'withoutVault', file.createdAt);
-        writeData(file.data);
-      }
-      if (vaultContent) vault.replaceEntries(vaultContent, writeOtherData);
-      else database.transaction(writeOtherData);
-      session.recordOutcome({ isNewInstallation: false });
-      invalidateStores();
+    restoreWithoutVault(file) {
+      database.transaction(() => writeSnapshotAndData(file, 'withoutVault'));
+      publishRestore('withoutVault');
     },
-    mergeVault(file, vaultContent) {
-      const entryCount = vault.mergeEntries(vaultContent, () =>
-        history.pushSnapshot('vaultOnly', file.createdAt),
-      );
-      historyStore.invalidateState();
+    restoreIntoUnlockedVault({ file, scope, content }) {
+      const writeOtherData = (): void => writeSnapshotAndData(file, scope);
+      let entryCount = content.entries.length;
+      if (scope === 'everything') vault.replaceEntries(content, writeOtherData);
+      else entryCount = vault.mergeEntries(content, writeOtherData);
+      publishRestore(scope);
       return entryCount;
+    },
+    async restoreIntoNewVault({ file, scope, content }) {
+      const previousVaultId = readVaultRow(database)?.id;
+      const { status } = await vault.createNewVault({
+        backup: content,
+        writeOtherData: () => writeSnapshotAndData(file, scope),
+      });
+      // `status` describes the unlock, which a lock can still cancel after the commit.
+      if (readVaultRow(database)?.id === previousVaultId) return status;
+      publishRestore(scope);
+      return 'success';
     },
     revertLatestRestore() {
       const shouldRevertVault = canRevertVault();

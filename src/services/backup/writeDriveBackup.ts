@@ -2,41 +2,39 @@ import type { BackupSummary } from '@/schemas/backupState';
 import { selectBackupsToDelete } from '@/utils/backup/selectBackupsToDelete';
 
 import type { BackupContext } from './BackupContext';
-import { serializeBackup } from './backupFile';
 import { createFailedResult, type FailedResult } from './createFailedResult';
-import { listDriveBackups, summarizeBackup } from './listDriveBackups';
+import { summarizeBackup } from './refreshListing';
+import { serializeBackup } from './serializeBackup';
 
 export type BackupStep = 'preparing' | 'writing' | 'verifying' | 'pruning';
 
 export type WriteResult = { status: 'success' } | FailedResult;
 
 async function verifyFile(
-  { driveStore }: BackupContext,
+  { cryptoProvider, driveStore }: BackupContext,
   fileId: string,
   expectedBytes: Uint8Array,
 ): Promise<WriteResult> {
   const bytes = await driveStore.get(fileId);
+  // Encoding is native on a phone, whereas Hermes would interpret a loop over the bytes.
   const isIdentical =
-    bytes.length === expectedBytes.length &&
-    bytes.every((byte, index) => byte === expectedBytes[index]);
+    cryptoProvider.convertBytesToText(bytes, 'base64') ===
+    cryptoProvider.convertBytesToText(expectedBytes, 'base64');
   return isIdentical ? { status: 'success' } : { status: 'failed', failure: 'mismatch' };
 }
 
 async function deleteOldBackups(
-  context: BackupContext,
-  directoryUri: string,
+  { driveStore, session }: BackupContext,
   newBackup: BackupSummary,
 ): Promise<void> {
-  // The earlier files are read again, so one that was damaged does not count as retained.
-  const { backups } = await listDriveBackups(context, directoryUri, [newBackup]);
-  const { store, recordOutcome } = context.session;
-  for (const { fileId } of selectBackupsToDelete(backups, newBackup)) {
-    await context.driveStore.delete(fileId);
+  const { store, recordOutcome } = session;
+  for (const { fileId } of selectBackupsToDelete(store.getState().backups, newBackup)) {
+    await driveStore.delete(fileId);
     recordOutcome({ backups: store.getState().backups.filter((other) => other.fileId !== fileId) });
   }
 }
 
-/** Writes a new file, reads it back, and only then deletes old backups. */
+/** Writes a new file, reads it back, and only then deletes old backups. Needs a current listing. */
 export async function writeDriveBackup(
   context: BackupContext,
   directoryUri: string,
@@ -44,7 +42,9 @@ export async function writeDriveBackup(
 ): Promise<WriteResult> {
   const { driveStore, session } = context;
   reportStep('writing');
-  const { file, name, bytes } = serializeBackup(context);
+  const serialized = serializeBackup(context);
+  if (serialized.status === 'failed') return serialized;
+  const { file, name, bytes } = serialized;
   const fileId = await driveStore.put(directoryUri, name, bytes);
 
   reportStep('verifying');
@@ -63,6 +63,6 @@ export async function writeDriveBackup(
 
   reportStep('pruning');
   // The backup is complete, and the next one deletes what this one could not.
-  await deleteOldBackups(context, directoryUri, newBackup).catch(() => undefined);
+  await deleteOldBackups(context, newBackup).catch(() => undefined);
   return result;
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { BACKUP_VERSION, MAX_ITERATION_COUNT } from '@/constants/backup';
 import {
   type BackupData,
@@ -9,15 +11,21 @@ import {
 export type BackupProblem =
   | 'tooLarge'
   | 'notBackup'
-  | 'wrongEncoding'
+  | 'notUtf8'
   | 'truncated'
   | 'newerVersion'
   | 'invalidContent'
   | 'brokenReferences'
   | 'tooManyIterations';
 
-export type ParseBackupResult =
-  { status: 'success'; file: BackupFile } | { status: 'invalid'; problem: BackupProblem };
+export interface InvalidBackup {
+  status: 'invalid';
+  problem: BackupProblem;
+  /** The first invalid field, such as `data.lists[0].title`. Set for `invalidContent`. */
+  fieldPath?: string;
+}
+
+export type ParseBackupResult = { status: 'success'; file: BackupFile } | InvalidBackup;
 
 function parseJson(text: string): unknown {
   try {
@@ -25,14 +33,6 @@ function parseJson(text: string): unknown {
   } catch {
     return undefined;
   }
-}
-
-function hasUniqueKeys({ preferences, itemHistory, ...tablesWithIds }: BackupData): boolean {
-  const keyColumns = [
-    itemHistory.map(({ normalizedName }) => normalizedName),
-    ...Object.values(tablesWithIds).map((rows) => rows.map(({ id }) => id)),
-  ];
-  return keyColumns.every((keys) => new Set(keys).size === keys.length);
 }
 
 function hasValidReferences({ lists, items, persons, gifts }: BackupData): boolean {
@@ -53,10 +53,14 @@ export function parseBackupText(text: string): ParseBackupResult {
 
   const header = backupHeaderSchema.safeParse(json).data;
   if (!header) return { status: 'invalid', problem: 'notBackup' };
-  if (header.version > BACKUP_VERSION) return { status: 'invalid', problem: 'newerVersion' };
+  if (typeof header.version === 'number' && header.version > BACKUP_VERSION)
+    return { status: 'invalid', problem: 'newerVersion' };
 
-  const file = backupFileSchema.safeParse(json).data;
-  if (!file || !hasUniqueKeys(file.data)) return { status: 'invalid', problem: 'invalidContent' };
+  const { data: file, error } = backupFileSchema.safeParse(json);
+  if (error) {
+    const fieldPath = z.core.toDotPath(error.issues[0]?.path ?? []);
+    return { status: 'invalid', problem: 'invalidContent', fieldPath };
+  }
   if (!hasValidReferences(file.data)) return { status: 'invalid', problem: 'brokenReferences' };
   if (file.vault && file.vault.iterationCount > MAX_ITERATION_COUNT)
     return { status: 'invalid', problem: 'tooManyIterations' };

@@ -35,6 +35,15 @@ test('offers Reconnect on Lists when a due backup has lost access', async () => 
   expect(screen.getByRole('button', { name: 'Reconnect' })).toBeOnTheScreen();
 });
 
+test('reports stored data that a restore would refuse', async () => {
+  const services = await createConnectedServices();
+  services.device.database.run("update lists set title = ''");
+
+  await renderApp(services);
+
+  expect(screen.getByText(/^Something saved on this phone is damaged/)).toBeOnTheScreen();
+});
+
 test('reports weekly backups that were restored without a drive', async () => {
   const services = await createTestServices();
   services.backup.restoreWithoutVault(await createBackupFile());

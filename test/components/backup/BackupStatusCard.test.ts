@@ -10,7 +10,13 @@ import {
   PASSPHRASE,
   setDriveCondition,
 } from '@test/support/backupFixtures';
-import { pressButton } from '@test/support/userActions';
+import { pressButton, runInApp } from '@test/support/userActions';
+
+/** Otherwise the app would write a due backup as it starts. */
+function renderWithWeeklyBackupsOff(services) {
+  services.preferences.updatePreferences({ backupEnabled: false });
+  return renderSettings(services);
+}
 
 test('shows the time of the last backup, and that it holds the vault', async () => {
   await renderSettings(await createBackedUpServices());
@@ -20,7 +26,7 @@ test('shows the time of the last backup, and that it holds the vault', async () 
 });
 
 test('shows that a backup made without the vault lacks it', async () => {
-  await renderSettings(await createConnectedServices(['Mail']));
+  await renderWithWeeklyBackupsOff(await createConnectedServices(['Mail']));
   await pressButton('Back up now');
 
   await pressButton('Back up without the vault');
@@ -32,7 +38,7 @@ test('shows an overdue state after more than a week', async () => {
   const services = await createBackedUpServices();
   advanceClock(8 * DAY_MS);
 
-  await renderSettings(services);
+  await renderWithWeeklyBackupsOff(services);
 
   expect(screen.getByText('Backup overdue')).toBeOnTheScreen();
 });
@@ -97,8 +103,20 @@ test('setting a passphrase after a backup without the vault writes one more', as
   expect(getDriveBackups(services).map((file) => 'vault' in file)).toEqual([false, true]);
 });
 
+test('a resume while the first passphrase is being set causes no duplicate backup', async () => {
+  const services = await renderWithWeeklyBackupsOff(await createConnectedServices(['Mail']));
+  await pressButton('Back up now');
+  await pressButton('Set a passphrase');
+  await runInApp(() => services.preferences.updatePreferences({ backupEnabled: true }));
+  await runInApp(() => services.device.fakes.appLifecycle.emitEvent('resume'));
+
+  await submitNewPassphrase(PASSPHRASE);
+
+  expect(getDriveBackups(services).map((file) => 'vault' in file)).toEqual([false, true]);
+});
+
 test('leaving the passphrase screen without one writes no backup', async () => {
-  const services = await renderSettings(await createConnectedServices(['Mail']));
+  const services = await renderWithWeeklyBackupsOff(await createConnectedServices(['Mail']));
   await pressButton('Back up now');
   await pressButton('Set a passphrase');
 

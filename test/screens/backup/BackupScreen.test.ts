@@ -13,6 +13,7 @@ import {
   getDriveBackups,
   getListTitles,
   PASSPHRASE,
+  readBackupV1,
   setDriveCondition,
   setDriveFile,
   setPickedFile,
@@ -133,6 +134,16 @@ describe('files', () => {
     await pressButton('Restore from a file');
 
     expect(screen.getByText(/isn’t a Tuckbox backup/)).toBeOnTheScreen();
+  });
+
+  test('picking a backup with an invalid value names its field', async () => {
+    const file = readBackupV1();
+    file.data.persons[2].month = 13;
+    setPickedFile(await renderBackupScreen(), JSON.stringify(file));
+
+    await pressButton('Restore from a file');
+
+    expect(screen.getByText(/data\.persons\[2\]\.month/)).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,6 @@ import {
   createReplacementServices,
   DAY_MS,
   getDriveBackups,
-  setDriveCondition,
 } from '@test/support/backupFixtures';
 import { createTestServices } from '@test/support/createTestDevice';
 
@@ -37,14 +36,14 @@ test('no backup is due while weekly backups are off', async () => {
   expect(getDriveBackups(services)).toHaveLength(1);
 });
 
-test('a due backup runs on start', async () => {
+test('a start without a screen, as for a widget, writes no backup', async () => {
   const { device } = await createBackedUpServices();
   advanceClock(7 * DAY_MS);
 
   const services = await createTestServices(device);
   await flushPromises();
 
-  expect(getDriveBackups(services)).toHaveLength(2);
+  expect(getDriveBackups(services)).toHaveLength(1);
 });
 
 test('a due backup runs on resume', async () => {
@@ -62,19 +61,6 @@ test('simultaneous triggers write one backup', async () => {
   const { runBackup, runDueBackup } = services.backup;
 
   await Promise.all([runBackup(), runDueBackup(), runDueBackup()]);
-
-  expect(getDriveBackups(services)).toHaveLength(1);
-});
-
-test('a manual backup that failed is retried at the next start', async () => {
-  const services = await createConnectedServices();
-  services.preferences.updatePreferences({ backupEnabled: false });
-  setDriveCondition(services, 'offline');
-  await services.backup.runBackup();
-  setDriveCondition(services, 'online');
-
-  await createTestServices(services.device);
-  await flushPromises();
 
   expect(getDriveBackups(services)).toHaveLength(1);
 });
@@ -131,6 +117,17 @@ describe('a new installation that finds backups', () => {
     await services.backup.runDueBackup();
 
     expect(driveStore.put).not.toHaveBeenCalled();
+  });
+
+  test('backs up later data after the offer was declined on an empty phone', async () => {
+    const services = await createReplacementServices(await createBackedUpServices());
+    await services.backup.connectDrive();
+    await services.backup.runBackup();
+    services.lists.createList({ title: 'New' });
+
+    await services.backup.runDueBackup();
+
+    expect(getDriveBackups(services)).toHaveLength(2);
   });
 
   test('backs up under its own installationId after a restore', async () => {

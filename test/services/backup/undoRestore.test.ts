@@ -44,6 +44,16 @@ test('the earlier entries open after an undo', async () => {
   expect(getEntryTitles(services.vault)).toEqual(['Harbour Bank']);
 });
 
+test('returns a stored row that a backup would refuse', async () => {
+  const services = await createLocalServices();
+  services.device.database.run("update lists set title = ''");
+  await restoreBackup(services);
+
+  await services.backup.undoRestore();
+
+  expect(getListTitles(services)).toEqual(['']);
+});
+
 test('the snapshot holds no vault plaintext', async () => {
   const services = await createLocalServices();
 

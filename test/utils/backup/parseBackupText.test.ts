@@ -36,14 +36,6 @@ test.each([
 
 test.each([
   ['version 2', 'newerVersion', (file) => Object.assign(file, { version: 2, data: 'changed' })],
-  ['a missing table', 'invalidContent', (file) => delete file.data.memos],
-  ['month 13', 'invalidContent', (file) => (file.data.persons[0].month = 13)],
-  ['a duplicate id', 'invalidContent', (file) => file.data.lists.push(file.data.lists[0])],
-  ['1 MB of empty rows', 'invalidContent', (file) => (file.data.items = Array(340_000).fill({}))],
-  ['a vault without its id', 'invalidContent', (file) => delete file.vaultId],
-  ['a short iv', 'invalidContent', (file) => (file.vault.iv = 'AAAA')],
-  ['a cipher that is not base64', 'invalidContent', (file) => (file.vault.cipher += '!')],
-  ['zero iterations', 'invalidContent', (file) => (file.vault.iterationCount = 0)],
   [
     '10,000,001 iterations',
     'tooManyIterations',
@@ -53,6 +45,27 @@ test.each([
   ['a gift without its person', 'brokenReferences', (file) => (file.data.persons = [])],
 ])('a backup with %s has the problem %s', (_title, problem, applyEdit) => {
   expect(parseBackupText(editBackup(applyEdit))).toEqual({ status: 'invalid', problem });
+});
+
+test.each([
+  ['a version as text', 'version', (file) => (file.version = '1')],
+  [
+    'a timestamp with an offset',
+    'createdAt',
+    (file) => (file.createdAt = '2027-01-08T18:30+05:30'),
+  ],
+  ['a missing table', 'data.memos', (file) => delete file.data.memos],
+  ['month 13', 'data.persons[2].month', (file) => (file.data.persons[2].month = 13)],
+  ['a duplicate id', 'data.lists[1].id', (file) => file.data.lists.unshift(file.data.lists[0])],
+  ['1 MB of empty rows', 'data.items[0].id', (file) => (file.data.items = Array(340_000).fill({}))],
+  ['a vault without its id', 'vaultId', (file) => delete file.vaultId],
+  ['a short iv', 'vault.iv', (file) => (file.vault.iv = 'AAAA')],
+  ['a cipher that is not base64', 'vault.cipher', (file) => (file.vault.cipher += '!')],
+  ['zero iterations', 'vault.iterationCount', (file) => (file.vault.iterationCount = 0)],
+])('a backup with %s has invalid content at %s', (_title, fieldPath, applyEdit) => {
+  const result = parseBackupText(editBackup(applyEdit));
+
+  expect(result).toEqual({ status: 'invalid', problem: 'invalidContent', fieldPath });
 });
 
 test('a backup that is cut at any length is truncated', () => {

@@ -2,11 +2,14 @@ import { MAX_BACKUP_BYTE_COUNT } from '@/constants/backup';
 import type { DriveFile } from '@/interfaces/DriveStore';
 import type { BackupFile } from '@/schemas/backup';
 import type { BackupSummary } from '@/schemas/backupState';
+import { parseBackupBytes } from '@/utils/backup/parseBackupBytes';
 import type { BackupProblem, ParseBackupResult } from '@/utils/backup/parseBackupText';
 
 import type { BackupContext } from './BackupContext';
-import { parseBackupBytes } from './backupFile';
 import { createFailedResult, type FailedResult } from './createFailedResult';
+
+// The directory can also hold files that were never backups, such as a drive's own metadata.
+const OTHER_FILE_PROBLEMS: BackupProblem[] = ['notBackup', 'notUtf8'];
 
 interface DriveListing {
   /** Newest first. */
@@ -36,14 +39,11 @@ export async function readDriveBackup(
   { fileId, byteCount }: DriveFile,
 ): Promise<ParseBackupResult | FailedResult> {
   if (byteCount > MAX_BACKUP_BYTE_COUNT) return { status: 'invalid', problem: 'tooLarge' };
-  return context.driveStore
-    .get(fileId)
-    .then((bytes) => parseBackupBytes(context, bytes))
-    .catch(createFailedResult);
+  return context.driveStore.get(fileId).then(parseBackupBytes).catch(createFailedResult);
 }
 
-/** Identifies backups by content, so it downloads each file that is not among `knownBackups`. */
-export async function listDriveBackups(
+/** Identifies backups by content, so it downloads each file whose id or size is not known. */
+async function listDriveBackups(
   context: BackupContext,
   directoryUri: string,
   knownBackups: BackupSummary[],
@@ -61,7 +61,7 @@ export async function listDriveBackups(
     if (result.status === 'success')
       listing.backups.push(summarizeBackup(context, driveFile, result.file));
     else if (result.status === 'failed') listing.readFailure = result;
-    else if (result.problem !== 'notBackup') listing.problems.push(result.problem);
+    else if (!OTHER_FILE_PROBLEMS.includes(result.problem)) listing.problems.push(result.problem);
   }
   listing.backups.sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
