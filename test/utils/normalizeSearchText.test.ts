@@ -16,6 +16,7 @@ test.each([
   ['full-width forms', 'ＡＢＣ　１２３', 'abc 123'],
   ['curly single quotes', '‘it’s’', "'it's'"],
   ['curly double quotes', '“a” „b“', '"a" "b"'],
+  ['soft hyphens and zero-width spaces', 'des\u00adper\u200bation', 'desperation'],
   ['dashes', '12–13—14', '12-13-14'],
 ])('folds %s', (_, text, expectedText) => {
   expect(normalizeSearchText(text)).toBe(expectedText);

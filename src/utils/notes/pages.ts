@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
-const PAGE_PREFIX_PATTERN = /^(pages?|pgs?|pp?)(\.\s*|\s+|(?=\d))/;
+// "s" abbreviates "page" in German and the Nordic languages.
+const PAGE_PREFIX_PATTERN = /^(pages?|pgs?|pp?|s)(\.\s*|\s+|(?=\d))/;
 const ARABIC_NUMERAL_PATTERN = /^\d+$/;
 // Matches 1-399 only, so that a word such as "mix" is not a numeral.
 const ROMAN_NUMERAL_PATTERN = /^(?=.)c{0,3}(xc|xl|l?x{0,3})(ix|iv|v?i{0,3})$/;
