@@ -7,6 +7,16 @@ Root,Wi-Fi at the cottage,,,,Behind the router
 Root,Music,sam@example.com,Zr7!mmA2,https://music.example,
 Root/Recycle Bin,Old forum,sam,hunter2,https://forum.example,`;
 
+const LARGE_CSV_TEXT = [
+  'name,username,password',
+  'Exported on 8 January',
+  'Unquoted comma,sam,pass,word',
+  ...Array.from(
+    { length: 19_998 },
+    (_, index) => `Regional water and sewerage account ${index},sam.rivera.home@mail.example,pw`,
+  ),
+].join('\n');
+
 async function chooseFile({ page, pressButton }: ScenarioContext, content: string): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -35,6 +45,13 @@ export const scenarios: Scenario[] = [
       await captureScreen('vault-import-preview');
       await pressButton('Import 3 entries');
       await captureScreen('vault-import-done');
+      await pressButton('Done');
+      await pressButton('New entry');
+      await pressButton('Import passwords');
+      await chooseFile(context, CSV_TEXT);
+      await captureScreen('vault-import-nothing-new');
+      await chooseFile(context, LARGE_CSV_TEXT);
+      await captureScreen('vault-import-extreme');
     },
   },
 ];

@@ -30,6 +30,12 @@ test('the preview says why a row is skipped', async () => {
   expect(screen.getByText('Row 4 · in the recycle bin')).toBeOnTheScreen();
 });
 
+test('a row that the file repeats is skipped', async () => {
+  await pickFile(Buffer.from('title,password\nLibrary,pw\nLibrary,pw'));
+
+  expect(screen.getByLabelText('1 skipped')).toBeOnTheScreen();
+});
+
 test('a finished import reminds the user to delete the file', async () => {
   await pickFile(CSV_BYTES);
 

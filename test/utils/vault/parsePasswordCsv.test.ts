@@ -109,6 +109,7 @@ test.each([
   [{ cause: 'invalidQuotes', rowNumber: 2 }, `name,password\nMail,${'"a'.repeat(500_000)}`],
   [{ cause: 'paddedCells' }, 'name, password\nMail, pw'],
   [{ cause: 'tooManyRows' }, `name,password${'\nMail,pw'.repeat(20_001)}`],
+  [{ cause: 'tooManyRows' }, `name,password${'\n'.repeat(1_200_000)}`],
 ])('refuses a file with %j', (failure, csvText) => {
   expect(parsePasswordCsv(csvText)).toEqual({ entries: [], skippedRows: [], failure });
 });

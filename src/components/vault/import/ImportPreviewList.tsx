@@ -37,10 +37,11 @@ export function ImportPreviewList({ preview }: ImportPreviewListProps): ReactNod
     [partition, skippedRows],
   );
   const newCountText = formatCount(partition.newEntries.length, 'entry', 'entries');
+  const skippedCount = skippedRows.length + partition.repeatedEntries.length;
   const counts = [
     { label: 'new', count: partition.newEntries.length, color: 'accent' },
     { label: 'already here', count: partition.duplicateEntries.length, color: 'textOnHeader' },
-    { label: 'skipped', count: skippedRows.length, color: 'textOnHeader' },
+    { label: 'skipped', count: skippedCount, color: 'textOnHeader' },
   ] as const;
   return (
     <>
@@ -90,5 +91,5 @@ export function ImportPreviewList({ preview }: ImportPreviewListProps): ReactNod
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, minWidth: 56 },
 });

@@ -15,10 +15,10 @@ interface PreviewRow {
 }
 
 const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
-  browserAccount: 'Firefox’s own sync account',
+  browserAccount: 'Firefox account',
   recycleBin: 'in the recycle bin',
-  singleCell: 'not divided into columns',
-  extraCells: 'more cells than the header has',
+  singleCell: 'only one column',
+  extraCells: 'too many columns',
 };
 
 function createEntryRows(entries: VaultEntryInput[], tint: TintName): PreviewRow[] {
@@ -41,11 +41,15 @@ function createSkippedRow({ rowNumber, title, reason }: SkippedRow): PreviewRow 
 
 /** Skipped rows come first, where hundreds of new entries cannot push them out of view. */
 export function createPreviewGroups(
-  { newEntries, duplicateEntries }: EntryPartition,
+  { newEntries, duplicateEntries, repeatedEntries }: EntryPartition,
   skippedRows: SkippedRow[],
 ): ItemGroup<PreviewRow>[] {
+  const repeatedRows = createEntryRows(repeatedEntries, 'amber').map((row) => ({
+    ...row,
+    subtitle: 'Same as an earlier row',
+  }));
   return [
-    { title: 'Skipped', items: skippedRows.map(createSkippedRow) },
+    { title: 'Skipped', items: [...skippedRows.map(createSkippedRow), ...repeatedRows] },
     { title: 'New', items: createEntryRows(newEntries, 'green') },
     { title: 'Already in the vault', items: createEntryRows(duplicateEntries, 'grey') },
   ];

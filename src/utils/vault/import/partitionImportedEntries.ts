@@ -3,7 +3,10 @@ import type { VaultEntryInput } from '@/schemas/vault';
 
 export interface EntryPartition {
   newEntries: VaultEntryInput[];
+  /** Equal to an entry in the vault. */
   duplicateEntries: VaultEntryInput[];
+  /** Equal to one of `newEntries`. */
+  repeatedEntries: VaultEntryInput[];
 }
 
 const CONTENT_FIELD_NAMES = ['type', ...Object.keys(VAULT_FIELD_LABELS)];
@@ -12,18 +15,20 @@ function getContentKey(entry: VaultEntryInput): string {
   return JSON.stringify(entry, CONTENT_FIELD_NAMES);
 }
 
-/** An entry is a duplicate only when every field is equal, so omitting it loses nothing. */
+/** Two entries are equal only when every field is, so omitting one loses nothing. */
 export function partitionImportedEntries(
   importedEntries: VaultEntryInput[],
   existingEntries: VaultEntryInput[],
 ): EntryPartition {
-  const knownKeys = new Set(existingEntries.map(getContentKey));
-  const partition: EntryPartition = { newEntries: [], duplicateEntries: [] };
+  const existingKeys = new Set(existingEntries.map(getContentKey));
+  const importedKeys = new Set<string>();
+  const partition: EntryPartition = { newEntries: [], duplicateEntries: [], repeatedEntries: [] };
   for (const entry of importedEntries) {
     const key = getContentKey(entry);
-    if (knownKeys.has(key)) partition.duplicateEntries.push(entry);
+    if (existingKeys.has(key)) partition.duplicateEntries.push(entry);
+    else if (importedKeys.has(key)) partition.repeatedEntries.push(entry);
     else partition.newEntries.push(entry);
-    knownKeys.add(key);
+    importedKeys.add(key);
   }
   return partition;
 }

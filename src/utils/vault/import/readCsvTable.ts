@@ -6,6 +6,8 @@ import { isHeaderRow } from './csvColumns';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_LENGTH = 16_384;
+// Includes empty rows, with which a spreadsheet can fill its grid of 1,048,576.
+const MAX_TOTAL_ROW_COUNT = 1_100_000;
 
 export interface CsvRow {
   /** 1-based, as a spreadsheet shows it. */
@@ -56,7 +58,8 @@ export function readCsvTable(csvText: string): CsvTable {
       else if (cells.some((cell) => cell.trim())) rows.push({ rowNumber, cells });
       // After a stray quote, later rows merge into one cell, so no later value can be trusted.
       if (errors.length > 0) failure = { cause: 'invalidQuotes', rowNumber };
-      if (rows.length > MAX_IMPORT_ROW_COUNT) failure = { cause: 'tooManyRows' };
+      if (rows.length > MAX_IMPORT_ROW_COUNT || rowNumber > MAX_TOTAL_ROW_COUNT)
+        failure = { cause: 'tooManyRows' };
       if (failure) parser.abort();
     },
   });
