@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { vaultEntriesTable } from '@/database/tables/vault';
 import { CheckboxControl, Section, SelectControl } from '@dev/panel/controls';
 import type { PanelProps } from '@dev/panel/PanelProps';
 
-export function KeyStoreSection({ fakes: { keyStore } }: PanelProps): ReactNode {
+export function KeyStoreSection({ fakes: { keyStore }, sqlite }: PanelProps): ReactNode {
   const { store } = keyStore;
   const state = useStore(store);
+
+  function corruptEntryRows(): void {
+    sqlite
+      .openDatabase()
+      .update(vaultEntriesTable)
+      .set({ cipher: new Uint8Array(64) })
+      .run();
+  }
+
   return (
     <Section title="Keystore">
       <SelectControl
@@ -28,6 +38,7 @@ export function KeyStoreSection({ fakes: { keyStore } }: PanelProps): ReactNode 
       />
       <button onClick={keyStore.enrollFingerprint}>Enrol a fingerprint</button>
       <button onClick={keyStore.removeScreenLock}>Remove the screen lock</button>
+      <button onClick={corruptEntryRows}>Corrupt the vault’s rows</button>
     </Section>
   );
 }

@@ -22,7 +22,9 @@ export const scenarios: Scenario[] = [
       await captureScreen('vault-lock-no-screen-lock');
       await selectPanelOption('Device security', 'screenLock');
       await selectPanelOption('Prompts', 'approve');
-      await pressButton('I’ve set one');
+      await pressPanelButton('Resume');
+      await captureScreen('vault-lock-pin-only');
+      await pressButton('Unlock');
       await captureScreen('vault-lock-key-lost');
       await pressButton('Use recovery passphrase');
       await enterText('Recovery passphrase', 'not the passphrase');
@@ -33,7 +35,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'vault-lock passphrase',
     dataSet: null,
-    async runSteps({ captureScreen, enterText, openTab, pressButton, togglePanelCheckbox }) {
+    async runSteps({
+      captureScreen,
+      enterText,
+      openTab,
+      pressButton,
+      pressPanelButton,
+      togglePanelCheckbox,
+    }) {
       await openTab('Vault');
       await pressButton('New entry');
       await pressButton('Login');
@@ -49,11 +58,42 @@ export const scenarios: Scenario[] = [
       await pressButton('Discard');
       await captureScreen('passphrase-reminder');
       await pressButton('Lock vault');
+      await pressPanelButton('Corrupt the vault’s rows');
+      await pressButton('Unlock');
+      await captureScreen('vault-lock-damaged');
+      await pressButton('Remove damaged entries');
+      await captureScreen('vault-lock-damaged-remove');
+      await pressButton('Cancel');
+      await pressButton('Lock vault');
       await togglePanelCheckbox('Keystore fails');
       await pressButton('Unlock');
       await captureScreen('vault-lock-no-passphrase');
       await pressButton('Start a new vault');
       await captureScreen('vault-lock-erase');
+    },
+  },
+  {
+    name: 'vault-lock full disk',
+    dataSet: null,
+    async runSteps({ captureScreen, openTab, togglePanelCheckbox }) {
+      await togglePanelCheckbox('Disk full');
+      await openTab('Vault');
+      await captureScreen('vault-lock-error');
+    },
+  },
+  {
+    name: 'vault-lock passphrase change',
+    dataSet: 'typical',
+    async runSteps({ captureScreen, openTab, pressButton, pressPanelButton, selectPanelOption }) {
+      await selectPanelOption('Prompts', 'cancel');
+      await openTab('Settings');
+      await pressButton(/passphrase/i);
+      await captureScreen('vault-lock-from-settings');
+      await selectPanelOption('Prompts', 'approve');
+      await pressButton('Unlock');
+      await captureScreen('passphrase-change');
+      await pressPanelButton('Go to background');
+      await captureScreen('vault-lock-background');
     },
   },
 ];

@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 
 // Below this height the full-size emblem pushes the Unlock button off the screen.
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
+const COMPACT_SCALE = 0.6;
 
 interface LockEmblemProps {
   icon: IconName;
@@ -16,7 +17,8 @@ interface LockEmblemProps {
 export function LockEmblem({ icon, isCompact }: LockEmblemProps): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const padding = isCompact || height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 16 : 27;
+  const fullPadding = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 16 : 27;
+  const padding = isCompact ? Math.round(fullPadding * COMPACT_SCALE) : fullPadding;
   return (
     <View style={[styles.halo, { padding, marginBottom: padding }]}>
       <View style={[styles.halo, { padding }]}>

@@ -14,19 +14,16 @@ export function UnlockActions({ unlock }: UnlockActionsProps): ReactNode {
   const { status, isUnlocking, hasBiometrics, unlockVault } = unlock;
   if (status === 'noScreenLock') {
     return (
-      <>
-        <Button
-          label="Open settings"
-          icon="settings-outline"
-          onPress={() =>
-            attemptDeviceAction(
-              systemSettings.openSecuritySettings,
-              'Open your phone’s Settings app to set a screen lock.',
-            )
-          }
-        />
-        <Button label="I’ve set one" variant="linkOnHeader" onPress={unlockVault} />
-      </>
+      <Button
+        label="Open settings"
+        icon="settings-outline"
+        onPress={() =>
+          attemptDeviceAction(
+            systemSettings.openSecuritySettings,
+            'Open your phone’s Settings app to set a screen lock.',
+          )
+        }
+      />
     );
   }
   if (status !== 'locked')

@@ -25,7 +25,7 @@ const CONTENT: Record<
     icon: 'lock-closed',
     prefix: 'Your vault is ',
     highlight: 'locked',
-    message: 'Encrypted on this phone. Open it with your fingerprint or screen lock.',
+    message: 'Encrypted on this phone. Open it with your fingerprint, face or screen lock.',
   },
   noScreenLock: {
     icon: 'keypad',
@@ -39,7 +39,7 @@ const CONTENT: Record<
     prefix: 'Your vault ',
     highlight: 'didn’t open',
     message:
-      'The phone didn’t release its key. That can be a passing fault, or happen after the screen lock was removed.',
+      'Its key isn’t available. This may be temporary, but it also happens on a new phone or after the screen lock is removed.',
   },
   error: {
     icon: 'alert',
@@ -50,7 +50,7 @@ const CONTENT: Record<
 };
 
 const NO_PASSPHRASE_MESSAGE =
-  ' No recovery passphrase is set, so if Retry doesn’t help, only a backup can bring your entries back.';
+  ' If Retry doesn’t help, you need a backup, because no recovery passphrase is set.';
 
 interface VaultLockViewProps {
   hasBackButton: boolean;

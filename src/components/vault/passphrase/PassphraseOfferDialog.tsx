@@ -14,7 +14,7 @@ export function PassphraseOfferDialog({
   return (
     <ConfirmDialog
       title="Never get locked out"
-      message="If your screen lock is ever removed, the phone destroys the key to your vault. A recovery passphrase gets everything back, and lets backups include the vault."
+      message="Your vault’s key is lost if you remove the screen lock or change phones. A recovery passphrase gets everything back, and lets backups include the vault."
       confirmLabel="Set a passphrase"
       cancelLabel="Not now"
       onConfirm={onAccept}
