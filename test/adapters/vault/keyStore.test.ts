@@ -7,6 +7,7 @@ import { keyStore } from '@/adapters/vault/keyStore';
 
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
   canUseBiometricAuthentication: jest.fn(),
 }));
 jest.mock('expo-local-authentication', () => ({
@@ -21,6 +22,7 @@ jest.mock('react-native-keychain', () => ({
   ERROR_CODE: { AUTH_CANCELED: 'E_AUTH_CANCELED' },
   STORAGE_TYPE: { AES_GCM: 'KeystoreAESGCM' },
   getGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
 }));
 
 const { biometric, screenLock } = keyStore.slots;
@@ -44,6 +46,16 @@ test.each([
     expect(await keyStore.getDeviceSecurity()).toBe(expectedSecurity);
   },
 );
+
+test('a biometric key is stored so that reading it requires authentication', async () => {
+  await biometric.writeKey('alias', 'a2V5');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    'alias',
+    'a2V5',
+    expect.objectContaining({ requireAuthentication: true }),
+  );
+});
 
 test('an invalidated biometric key fails to read', async () => {
   jest.mocked(SecureStore.getItemAsync).mockResolvedValue(null);
@@ -73,6 +85,16 @@ test.each([
     .mockRejectedValue(Object.assign(new Error(code), { code }));
 
   expect(await screenLock.readKey('alias')).toEqual({ status });
+});
+
+test('a cancelled screen-lock prompt does not write the keychain', async () => {
+  jest
+    .mocked(LocalAuthentication.authenticateAsync)
+    .mockResolvedValue({ success: false, error: 'user_cancel' });
+
+  await screenLock.writeKey('alias', 'a2V5');
+
+  expect(Keychain.setGenericPassword).not.toHaveBeenCalled();
 });
 
 test('a cancelled screen-lock prompt does not read the keychain', async () => {

@@ -69,3 +69,11 @@ test('a full disk shows an error and keeps the input', async () => {
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('New passphrase')).toHaveDisplayValue('copper kettle meadow');
 });
+
+test('the screen is protected from capture', async () => {
+  const { device } = await saveFirstEntry();
+
+  await pressButton('Set a passphrase');
+
+  expect(device.fakes.latestCalls.getState().isScreenProtected).toBe(true);
+});

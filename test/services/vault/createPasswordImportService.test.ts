@@ -70,3 +70,16 @@ test('a lock during the preview discards the parsed passwords', async () => {
 
   expect(services.passwordImport.store.getState()).toEqual({ status: 'idle' });
 });
+
+test('leaving the vault while the picker is open discards the file', async () => {
+  const { vault, device, passwordImport } = await createUnlockedVault();
+  device.fakes.filePicker.setChooser(async () => {
+    device.fakes.appLifecycle.emitEvent('background');
+    vault.lock('navigation');
+    return FILE;
+  });
+
+  await passwordImport.pickFile();
+
+  expect(passwordImport.store.getState()).toEqual({ status: 'idle' });
+});

@@ -94,3 +94,28 @@ test('a draft that a full disk refused is stored once there is space', async () 
   await restarted.vault.unlock();
   expect(restarted.vault.store.getState().drafts).toEqual([DRAFT]);
 });
+
+test('a discarded draft does not return after a restart', async () => {
+  const { vault, device } = await createUnlockedVault();
+  vault.setDraft(DRAFT);
+  device.fakes.appLifecycle.emitEvent('background');
+
+  vault.discardDraft(DRAFT);
+
+  const restarted = await createTestServices(device);
+  await restarted.vault.unlock();
+  expect(restarted.vault.store.getState().drafts).toEqual([]);
+});
+
+test('a lock and an unlock during key derivation leave the passphrase unset', async () => {
+  const { vault, adapters } = await createUnlockedVault();
+  jest.spyOn(adapters.cryptoProvider, 'deriveKey').mockImplementationOnce(async () => {
+    vault.lock();
+    await vault.unlock();
+    return new Uint8Array(32);
+  });
+
+  await vault.setPassphrase(SAMPLE_PASSPHRASE);
+
+  expect(vault.readRecoveryBlock()).toBeNull();
+});

@@ -29,6 +29,29 @@ test('a recovered vault unlocks through the keystore after a restart', async () 
   expect(getEntryTitles(vault)).toEqual(['Mail']);
 });
 
+test('the passphrase recovers an entry saved after an earlier recovery', async () => {
+  const services = await createUnlockedVault([], SAMPLE_PASSPHRASE);
+  invalidateBothSlots(services);
+  await services.vault.recoverWithPassphrase(SAMPLE_PASSPHRASE);
+  services.vault.addEntries([createLoginInput('Library')]);
+  invalidateBothSlots(services);
+
+  await services.vault.recoverWithPassphrase(SAMPLE_PASSPHRASE);
+
+  expect(getEntryTitles(services.vault)).toEqual(['Library']);
+});
+
+test('a recovery deletes the replaced keystore key', async () => {
+  const { vault, device } = await createUnlockedVault([], SAMPLE_PASSPHRASE);
+  const { store } = device.fakes.keyStore;
+  const [replacedKey] = Object.values(store.getState().keys.screenLock);
+  vault.lock();
+
+  await vault.recoverWithPassphrase(SAMPLE_PASSPHRASE);
+
+  expect(Object.values(store.getState().keys.screenLock)).not.toContain(replacedKey);
+});
+
 test('a recovery that fails to commit leaves the old keys usable', async () => {
   const { vault, device } = await createUnlockedVault(['Mail'], SAMPLE_PASSPHRASE);
   vault.lock();
@@ -67,6 +90,12 @@ test.each([
   expect(await services.vault.recoverWithPassphrase(passphrase)).toEqual({ status });
 });
 
+test('the backup key is derived with 310,000 iterations', async () => {
+  const { vault } = await createUnlockedVault([], SAMPLE_PASSPHRASE);
+
+  expect(vault.readRecoveryBlock().block.iterationCount).toBe(310_000);
+});
+
 test('a passphrase of 11 characters is refused', async () => {
   const { vault } = await createUnlockedVault();
 
@@ -93,6 +122,21 @@ test('a cancelled prompt for a new vault erases nothing', async () => {
   services.device.fakes.keyStore.store.setState({ promptResponse: 'cancel' });
 
   await services.vault.createNewVault();
+
+  expect(services.vault.countEntries()).toBe(1);
+});
+
+test('a lock during the prompt for a new vault erases nothing', async () => {
+  const services = await createUnlockedVault(['Mail']);
+  const { keyStore } = services.device.fakes;
+  invalidateBothSlots(services);
+  keyStore.store.setState({ promptResponse: 'ask' });
+  const result = services.vault.createNewVault();
+  await jest.advanceTimersByTimeAsync(0);
+
+  services.vault.lock();
+  keyStore.promptStore.getState().openPrompt.respond(true);
+  await result;
 
   expect(services.vault.countEntries()).toBe(1);
 });
