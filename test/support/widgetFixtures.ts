@@ -8,7 +8,7 @@ import { getDriveBackups } from './backupFixtures';
 import { createPerson } from './birthdayFixtures';
 import { createTestServices } from './createTestDevice';
 import { createListFixture } from './listFixtures';
-import { DEFAULT_METRICS, flattenProps, getTexts } from './widgetTrees';
+import { DEFAULT_METRICS, flattenProps, getWidgetTexts } from './widgetTrees';
 
 type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 
@@ -47,7 +47,7 @@ export async function addWidget(
   return {
     id: widget.id,
     readTree,
-    readTexts: async () => getTexts(await readTree()),
+    readTexts: async () => getWidgetTexts(await readTree()),
     getTapAction,
     tapControl: (label: string) => getTapAction(label)(),
     sendUpdate: () => launcher.sendUpdate(widget),

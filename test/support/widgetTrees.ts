@@ -7,7 +7,7 @@ export function flattenProps(node: WidgetNode): WidgetNodeProps[] {
 }
 
 /** Returns the visible text in reading order, without icon glyphs. */
-export function getTexts(node: WidgetNode) {
+export function getWidgetTexts(node: WidgetNode) {
   return flattenProps(node)
     .filter(({ text, fontFamily }) => text !== undefined && fontFamily !== 'Ionicons')
     .map(({ text }) => text);

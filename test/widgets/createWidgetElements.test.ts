@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import type { WidgetSnapshot } from '@/interfaces/WidgetHost';
 import { SAMPLE_WIDGET_CONTENTS } from '@dev/sampleData/sampleWidgetContents';
 import { buildNativeTree, type WidgetNode } from '@dev/widgets/buildNativeTree';
-import { DEFAULT_METRICS, flattenProps, getTexts } from '@test/support/widgetTrees';
+import { DEFAULT_METRICS, flattenProps, getWidgetTexts } from '@test/support/widgetTrees';
 
 const OUTFIT_LINE_HEIGHT_RATIO = 1.26;
 
@@ -44,7 +44,7 @@ describe.each(['light', 'dark'] as const)('the %s tree at the minimum size', (co
   ])('of the state %s reads %j', (stateName, expectedTexts) => {
     const snapshot = createSnapshot(stateName, { widthDp: 150, heightDp: 110 });
 
-    expect(getTexts(buildNativeTree(snapshot, colorScheme))).toEqual(expectedTexts);
+    expect(getWidgetTexts(buildNativeTree(snapshot, colorScheme))).toEqual(expectedTexts);
   });
 });
 
@@ -66,7 +66,7 @@ test.each([
 );
 
 test('"+N more" includes the items that a short widget omits', () => {
-  const texts = getTexts(buildTree('list', { heightDp: 180 }));
+  const texts = getWidgetTexts(buildTree('list', { heightDp: 180 }));
 
   expect(texts.slice(-3)).toEqual(['Coffee beans', '$12.50', '+8 more']);
 });
@@ -87,7 +87,7 @@ test.each([
 );
 
 test('builds a tree before the launcher has reported a size', () => {
-  expect(getTexts(buildTree('list', { widthDp: 0, heightDp: 0 }))).toContain('Weekly');
+  expect(getWidgetTexts(buildTree('list', { widthDp: 0, heightDp: 0 }))).toContain('Weekly');
 });
 
 test('each state fits the height of each supported size and font scale', () => {

@@ -6,7 +6,7 @@ import { createServicesLoader } from '@/services/createServicesLoader';
 import { registerWidgets } from '@/widgets/registerWidgets';
 import { createListFixture } from '@test/support/listFixtures';
 import { flushEffects, pressControl } from '@test/support/userActions';
-import { getTexts } from '@test/support/widgetTrees';
+import { getWidgetTexts } from '@test/support/widgetTrees';
 
 // Only the Android module is replaced: the library's JavaScript and the real adapter run.
 jest.mock('react-native-android-widget', () => {
@@ -35,7 +35,7 @@ async function startProcess() {
     nativeModule,
     ConfigurationScreen: getComponent(),
     runTask: (event) => getTask()({ ...WIDGET_INFO, ...event }),
-    getDrawnTexts: () => getTexts(nativeModule.drawWidgetById.mock.lastCall[0].light),
+    getDrawnTexts: () => getWidgetTexts(nativeModule.drawWidgetById.mock.lastCall[0].light),
   };
 }
 

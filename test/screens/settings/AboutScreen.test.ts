@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { Adapters } from '@/interfaces/Adapters';
 import { createFakeAdSlot } from '@dev/fakes/createFakeAdSlot';
-import { createTestDevice } from '@test/support/createTestDevice';
-import { startApp } from '@test/support/upgradeFixtures';
-import { openTab, pressButton } from '@test/support/userActions';
+import { renderSettings } from '@test/support/renderSettings';
+import { pressButton } from '@test/support/userActions';
 
 const VENDOR_SUBJECT_PATTERN = /^(Ad requests|Purchases)$/;
 
 async function renderAboutScreen(overrides: Partial<Adapters> = {}) {
-  await startApp(await createTestDevice(overrides));
-  await openTab('Settings');
+  await renderSettings(overrides);
   await pressButton(/^About and privacy/);
 }
 

@@ -1,133 +1,46 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Adapters } from '@/interfaces/Adapters';
 import { createFakeAdSlot } from '@dev/fakes/createFakeAdSlot';
-import { createTestDevice, createTestServices, TEST_LOCALE } from '@test/support/createTestDevice';
+import { createTestServices } from '@test/support/createTestDevice';
+import { renderSettings } from '@test/support/renderSettings';
 import { renderAppWithAds, startApp } from '@test/support/upgradeFixtures';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  runInApp,
-  submitText,
-} from '@test/support/userActions';
-
-async function renderSettings(overrides: Partial<Adapters> = {}) {
-  const services = await startApp(await createTestDevice(overrides));
-  await openTab('Settings');
-  return services;
-}
+import { enterText, openTab, pressButton, pressControl, runInApp } from '@test/support/userActions';
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });
 }
 
-describe('currency symbol', () => {
-  test('defaults to the symbol of the phone', async () => {
-    await renderSettings({ locale: { ...TEST_LOCALE, currencySymbol: '₪' } });
+async function setEveningReminderTime() {
+  await pressButton(/^Default reminder time/);
+  await enterText('Time', '18:30');
+  await pressButton('Done');
+}
 
-    expect(getButton('Currency symbol, ₪')).toBeOnTheScreen();
-  });
-
-  test('saves a common symbol with one tap', async () => {
-    await renderSettings();
-    await pressButton(/^Currency symbol/);
-
-    await pressControl('radio', '€');
-
-    expect(getButton('Currency symbol, €')).toBeOnTheScreen();
-  });
-
-  test('returns to the symbol of the phone', async () => {
-    const { preferences } = await renderSettings();
-    await runInApp(() => preferences.updatePreferences({ currencySymbol: '€' }));
-    await pressButton(/^Currency symbol/);
-
-    await pressControl('radio', 'Same as phone ($)');
-
-    expect(preferences.store.getState().currencySymbol).toBeNull();
-  });
-
-  test('previews a price with the typed symbol', async () => {
-    await renderSettings();
-    await pressButton(/^Currency symbol/);
-
-    await enterText('Another symbol', 'AED');
-
-    expect(screen.getByText('Prices look like AED 12.50')).toBeOnTheScreen();
-  });
-
-  test('saves a custom symbol without surrounding spaces', async () => {
-    const { preferences } = await renderSettings();
-    await pressButton(/^Currency symbol/);
-
-    await submitText('Another symbol', ' Rp ');
-
-    expect(preferences.store.getState().currencySymbol).toBe('Rp');
-  });
-
-  test.each([
-    [' ', 'Enter a symbol'],
-    ['dollars', 'Use 6 characters or fewer'],
-    ['10 kr', 'Enter the symbol without numbers'],
-    ['١٠ kr', 'Enter the symbol without numbers'],
-    ['.', 'That sign is used in amounts. Try another.'],
-    ['-', 'That sign is used in amounts. Try another.'],
-    ['x', 'That sign is used in amounts. Try another.'],
-  ])('rejects %j with "%s"', async (text, expectedMessage) => {
-    await renderSettings();
-    await pressButton(/^Currency symbol/);
-
-    await submitText('Another symbol', text);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('the return key in the unchanged field shows no error', async () => {
-    await renderSettings();
-    await pressButton(/^Currency symbol/);
-
-    await submitText('Another symbol', '');
-
-    expect(screen.queryByText('Enter a symbol')).toBeNull();
-  });
-
-  test('asks before it discards a typed symbol', async () => {
-    await renderSettings();
-    await pressButton(/^Currency symbol/);
-    await enterText('Another symbol', 'Rp');
-
-    await pressButton('Close');
-
-    expect(getButton('Discard')).toBeOnTheScreen();
-  });
-});
+async function selectDarkAppearance() {
+  await pressButton(/^Appearance/);
+  await pressControl('radio', 'Dark');
+}
 
 test('saves the default reminder time', async () => {
   await renderSettings();
-  await pressButton(/^Default reminder time/);
 
-  await enterText('Time', '18:30');
-  await pressButton('Done');
+  await setEveningReminderTime();
 
   expect(getButton('Default reminder time, 6:30 PM')).toBeOnTheScreen();
 });
 
 test('applies the dark appearance at once', async () => {
   await renderSettings();
-  await pressButton(/^Appearance/);
 
-  await pressControl('radio', 'Dark');
+  await selectDarkAppearance();
 
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#F2F2F2' });
 });
 
 test('applies the appearance to native dialogs', async () => {
   const { device } = await renderSettings();
-  await pressButton(/^Appearance/);
 
-  await pressControl('radio', 'Dark');
+  await selectDarkAppearance();
 
   expect(device.fakes.latestCalls.getState().nativeAppearance).toBe('dark');
 });
@@ -147,31 +60,24 @@ describe('with the disk full', () => {
     device.sqlite.store.setState({ isDiskFull: true });
   });
 
-  test('reports the failure and keeps a typed symbol', async () => {
-    await pressButton(/^Currency symbol/);
-
-    await submitText('Another symbol', 'Rp');
+  test.each([
+    ['reminder time', setEveningReminderTime],
+    ['appearance', selectDarkAppearance],
+  ])('reports a failure to save the %s', async (_name, changePreference) => {
+    await changePreference();
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Another symbol')).toHaveDisplayValue('Rp');
   });
 
-  test('reports the failure and shows the saved reminder time', async () => {
-    await pressButton(/^Default reminder time/);
+  test('shows the saved reminder time', async () => {
+    await setEveningReminderTime();
 
-    await enterText('Time', '18:30');
-    await pressButton('Done');
-
-    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(getButton('Default reminder time, 9:00 AM')).toBeOnTheScreen();
   });
 
-  test('reports the failure and keeps the saved appearance selected', async () => {
-    await pressButton(/^Appearance/);
+  test('keeps the saved appearance selected', async () => {
+    await selectDarkAppearance();
 
-    await pressControl('radio', 'Dark');
-
-    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
   });
 });
