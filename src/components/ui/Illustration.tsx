@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { type TintName, TINTS } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/providers/ThemeProvider';
-
-// Below this window height, the full-size drawing pushes an empty state's button off screen.
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 interface IllustrationProps {
   tint?: TintName;
@@ -17,7 +15,7 @@ interface IllustrationProps {
 /** The tinted disc behind each empty-state drawing. */
 export function Illustration({ tint = 'green', children }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
-  const size = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 120 : 180;
+  const size = useIsShortWindow() ? 120 : 180;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 180 180">

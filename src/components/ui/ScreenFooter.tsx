@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+
+import { useToastClearance } from './toastClearance';
 
 interface ScreenFooterProps {
   children: ReactNode;
@@ -11,8 +13,15 @@ interface ScreenFooterProps {
 /** Holds a screen's main button below its scrolling body. */
 export function ScreenFooter({ children }: ScreenFooterProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}>{children}</View>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}
+    >
+      {children}
+    </View>
   );
 }
 
