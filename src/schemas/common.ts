@@ -17,11 +17,11 @@ const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/gu;
 
 /**
  * Text that SQLite returns unchanged. On iOS expo-sqlite truncates text at U+0000, and UTF-8 cannot
- * encode an unpaired surrogate, so each becomes U+FFFD.
+ * encode an unpaired surrogate, so both are removed.
  */
 export const storedTextSchema = z
   .string()
-  .overwrite((text) => text.replace(UNSTORABLE_CHARACTER_PATTERN, '\uFFFD'));
+  .overwrite((text) => text.replace(UNSTORABLE_CHARACTER_PATTERN, ''));
 
 export function createRequiredTextSchema(emptyMessage: string, maxLength: number): z.ZodString {
   return storedTextSchema

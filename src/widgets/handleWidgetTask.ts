@@ -31,13 +31,11 @@ export async function handleWidgetTask(
     return;
   }
 
-  const { backup, reminders, widgets } = services;
+  const { reminders, widgets } = services;
   if (widgetAction === 'WIDGET_DELETED') widgets.deleteSelection(instance.id);
   if (clickAction === CHECK_ITEM_ACTION) {
     widgets.checkItem(instance.id, String(clickActionData?.itemId));
   }
   await widgets.redrawWidget(widgetInfo.widgetName, instance.id);
   await reminders.syncNotifications();
-  // Loading the services starts a due backup, which must not be interrupted while it writes.
-  await backup.waitUntilIdle();
 }

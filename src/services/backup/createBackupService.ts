@@ -17,8 +17,6 @@ export interface BackupService extends DriveOperations, BackupOperations, Restor
   /** Records the choice to back up without the vault, so the omission raises no alert. */
   acceptVaultOmission: () => void;
   hasEarlierPassphrase: (backup: BackupSummary) => boolean;
-  /** Resolves when the drive operations in progress have settled. Starts none. */
-  waitUntilIdle: () => Promise<void>;
 }
 
 /** Calls `listener` once when the passphrase differs from the one in the last backup. */
@@ -55,7 +53,6 @@ export function createBackupService(
     countLocalData: () => countLocalData(database),
     isPassphraseNeeded: () => !vault.store.getState().hasPassphrase && vault.countEntries() > 0,
     acceptVaultOmission: () => session.recordOutcome({ isVaultOmissionAccepted: true }),
-    waitUntilIdle: () => session.enqueueTask(() => Promise.resolve()),
     hasEarlierPassphrase: ({ isFromThisInstallation, vaultSalt }) =>
       isFromThisInstallation && vaultSalt !== null && vaultSalt !== readVaultSalt(context),
   };

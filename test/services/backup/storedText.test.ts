@@ -52,11 +52,11 @@ test.each([
   },
 );
 
-test('U+0000, at which iOS truncates stored text, is stored as U+FFFD', async () => {
+test('U+0000, at which iOS truncates stored text, is removed', async () => {
   const services = await createConnectedServices();
-  saveMemo(services, 'of\0ce');
+  saveMemo(services, 'Bin\0 days');
 
   await services.backup.runBackup();
 
-  expect(getDriveBackups(services)[0].data.memos[0].body).toBe('of\uFFFDce');
+  expect(getDriveBackups(services)[0].data.memos[0].body).toBe('Bin days');
 });
