@@ -30,11 +30,7 @@ export function GiftIdeaRow({ form: { control }, index, onDelete }: GiftIdeaRowP
     <GiftIdeaLayout
       error={fieldState.error?.message}
       leading={
-        <Checkbox
-          label={`Given: ${label}`}
-          isChecked={given.value}
-          onChange={given.onChange}
-        />
+        <Checkbox label={`Given: ${label}`} isChecked={given.value} onChange={given.onChange} />
       }
       trailing={
         <>

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { attemptUndoableWrite, attemptWrite } from '@/components/ui/attemptAction';
 import { Button } from '@/components/ui/Button';
-import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';

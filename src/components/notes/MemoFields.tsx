@@ -6,6 +6,9 @@ import { FONT_FAMILIES, FONT_SIZES, SPACING } from '@/constants/theme';
 import type { MemoInput } from '@/schemas/notes';
 import type { MemoEditor } from '@/services/notes/createMemoEditor';
 
+const TITLE_LINE_HEIGHT = 28;
+const MAX_VISIBLE_TITLE_LINES = 3;
+
 interface MemoFieldsProps {
   draft: MemoInput;
   autoFocus: boolean;
@@ -52,17 +55,19 @@ export function MemoFields({ draft, autoFocus, onChangeText }: MemoFieldsProps):
 
 const styles = StyleSheet.create({
   title: {
-    maxHeight: 104,
-    marginTop: SPACING.md,
+    maxHeight: SPACING.md + MAX_VISIBLE_TITLE_LINES * TITLE_LINE_HEIGHT,
+    marginVertical: SPACING.sm,
     paddingHorizontal: SPACING.xl,
-    paddingVertical: 10,
+    paddingTop: SPACING.md,
+    paddingBottom: 0,
+    lineHeight: TITLE_LINE_HEIGHT,
     fontFamily: FONT_FAMILIES.semibold,
     fontSize: FONT_SIZES.title,
   },
   body: {
     flex: 1,
     paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.xs,
+    paddingTop: 0,
     paddingBottom: SPACING.md,
     lineHeight: 26,
     textAlignVertical: 'top',
