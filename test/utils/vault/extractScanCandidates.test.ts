@@ -94,8 +94,8 @@ test('finds a labelled IBAN among arbitrary lines', () => {
   );
 });
 
-test.each(['4', '4242 ', 'DE89 ', 'Account number ', '1,', ' ', 'A '])(
-  'finds a card number after a 1 MB line of %j',
+test.each(['4', '4242 ', 'DE89 ', 'Account number ', '1,', ' ', 'A ', 'a\n'])(
+  'finds a card number after 1 MB of %j',
   (unit) => {
     const text = `${unit.repeat(1_000_000 / unit.length)}\n5555 5555 5555 4444`;
 

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/providers/ThemeProvider';
 import type { VaultEntry } from '@/schemas/vault';
-import { getCardBrand } from '@/utils/vault/getCardBrand';
+import { getCardBrand } from '@/utils/vault/cardBrands';
 import { summarizeEntry } from '@/utils/vault/summarizeEntry';
 
 const TEXT_PROPS = { color: 'textOnAccent', numberOfLines: 1, allowFontScaling: false } as const;

@@ -1,5 +1,5 @@
 import type { Formatters } from '@/utils/createFormatters';
-import { getCardBrand } from '@/utils/vault/getCardBrand';
+import { getCardBrand } from '@/utils/vault/cardBrands';
 
 import type { ScanCandidate } from './ScanCandidate';
 

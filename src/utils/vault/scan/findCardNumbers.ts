@@ -1,11 +1,13 @@
+import { getCardBrand, hasBrandFormat } from '@/utils/vault/cardBrands';
 import { isValidCardNumber } from '@/utils/vault/checksums';
-import { getCardBrand } from '@/utils/vault/getCardBrand';
 import { removeSeparators } from '@/utils/vault/removeSeparators';
 
-import { AMOUNT_PATTERN, repairDigits } from './scanText';
+import { AMOUNT_PATTERN, getRowTextAfter, getRowTextBefore, repairDigits } from './scanText';
 
-// The start of a digit group that does not continue a word, a phone number or a longer number.
-const START_PATTERN = /(?<![\p{L}\d+]|\d[-./,]|(?<![\d/.-])\d{4} )[\dOoIl]{4}/gu;
+const DIGIT_GROUP_PATTERN = /\b[\dOoIl]{3,19}\b/g;
+// The first of 13 or more digits. It does not continue a word, a phone number or two other groups.
+const START_PATTERN =
+  /\b(?=(?:\d[\s-]?){13})(?<![\p{L}+]|\d[-./,]|(?:\d{4}[ \t]){2}|(?:\d{4}\n){2}(?=\d{4}\n))\d{4}/gu;
 // A number ends before a word boundary that does not continue a date, an amount or its own groups.
 const END_SOURCE = String.raw`(?![\p{L}\d]|[-./,]\d| /|(?<=\b\d{4}) \d{4})`;
 // The ways in which card numbers are printed, longest first.
@@ -19,8 +21,9 @@ const LAYOUT_PATTERNS = [
   String.raw`\d{6} \d{13}`,
 ].map((source) => new RegExp(`^${source}${END_SOURCE}`, 'u'));
 
-const GROUP_LENGTH = 4;
-const CONTEXT_LENGTH = 60;
+const MIN_DIGIT_COUNT = 13;
+const EXCERPT_LENGTH = 30;
+const FINAL_GROUP_PATTERN = /(?:^|\s)\d{4} $/;
 const CARD_LABEL_PATTERN =
   /(?:card|karte|carte|tarjeta|carta)n? ?(?:number|nummer|n[or°])?[.:#\s]{0,3}$/i;
 const OTHER_LABEL_PATTERN =
@@ -28,60 +31,82 @@ const OTHER_LABEL_PATTERN =
 // No issuer's numbers start as phone numbers, timestamps and rows of years do.
 const UNISSUED_PREFIX_PATTERN = /^(?:0|20)/;
 
+/** Printed digits that pass the Luhn check. */
 interface CardMatch {
   cardNumber: string;
-  printedLength: number;
+  startIndex: number;
+  endIndex: number;
+  isBrandFormat: boolean;
 }
 
-/** A group on its own line, below another one, continues a vertically printed number. */
-function isStackedGroup(text: string, index: number): boolean {
-  const textBefore = text.slice(Math.max(index - CONTEXT_LENGTH, 0), index);
-  return text[index + GROUP_LENGTH] === '\n' && /(?:^|\n)\d{4}\n$/.test(textBefore);
+function findMatchesAt(text: string, startIndex: number): CardMatch[] {
+  const excerpt = text.slice(startIndex, startIndex + EXCERPT_LENGTH);
+  return LAYOUT_PATTERNS.flatMap((pattern) => pattern.exec(excerpt)?.[0] ?? [])
+    .filter(isValidCardNumber)
+    .map((printedText) => {
+      const cardNumber = removeSeparators(printedText);
+      const endIndex = startIndex + printedText.length;
+      return { cardNumber, startIndex, endIndex, isBrandFormat: hasBrandFormat(cardNumber) };
+    });
 }
 
-function matchCardNumber(excerpt: string): CardMatch | null {
-  const repairedExcerpt = repairDigits(excerpt);
-  for (const reading of new Set([excerpt, repairedExcerpt])) {
-    for (const pattern of LAYOUT_PATTERNS) {
-      const printedText = pattern.exec(reading)?.[0];
-      if (printedText && isValidCardNumber(printedText)) {
-        return { cardNumber: removeSeparators(printedText), printedLength: printedText.length };
-      }
+/**
+ * A year or a security code can pass the Luhn check together with the adjacent groups. Of two
+ * overlapping matches this keeps the one in a brand's format, or else the first.
+ */
+function resolveOverlaps(matches: CardMatch[]): CardMatch[] {
+  const keptMatches: CardMatch[] = [];
+  for (const match of matches) {
+    const previous = keptMatches.at(-1);
+    if (!previous || match.startIndex >= previous.endIndex) {
+      keptMatches.push(match);
+    } else if (match.isBrandFormat && !previous.isBrandFormat) {
+      keptMatches.splice(-1, 1, match);
+    } else if (match.isBrandFormat && match.startIndex === previous.startIndex) {
+      // Only the user can distinguish 19 digits from 16 digits and a security code.
+      keptMatches.push(match);
     }
   }
-  return null;
+  return keptMatches;
+}
+
+/** Distinguishes a year and a card number from a card number and four further digits. */
+function isSeparateFromGroup(
+  { cardNumber, isBrandFormat }: CardMatch,
+  groupBefore: string,
+): boolean {
+  const shiftedNumber = (groupBefore.trim() + cardNumber).slice(0, cardNumber.length);
+  return isBrandFormat && !(isValidCardNumber(shiftedNumber) && hasBrandFormat(shiftedNumber));
 }
 
 /** One in ten arbitrary numbers passes the Luhn check, so the rest of the row has to agree. */
-function isPlausibleCard(text: string, index: number, match: CardMatch): boolean {
-  const { cardNumber, printedLength } = match;
-  const endIndex = index + printedLength;
-  const textBefore =
-    text
-      .slice(Math.max(index - CONTEXT_LENGTH, 0), index)
-      .split('\n')
-      .at(-1) ?? '';
-  const [textAfter = ''] = text.slice(endIndex, endIndex + CONTEXT_LENGTH).split('\n', 1);
+function isPlausibleCard(text: string, match: CardMatch): boolean {
+  const { cardNumber, startIndex, endIndex } = match;
+  const textBefore = getRowTextBefore(text, startIndex);
   if (UNISSUED_PREFIX_PATTERN.test(cardNumber)) return false;
   if (CARD_LABEL_PATTERN.test(textBefore)) return true;
-  if (OTHER_LABEL_PATTERN.test(textBefore)) return false;
-  const isTransactionRow = AMOUNT_PATTERN.test(`${textBefore}\t${textAfter}`);
-  const isGrouped = printedLength > cardNumber.length;
+  if (OTHER_LABEL_PATTERN.test(textBefore.replace(FINAL_GROUP_PATTERN, ''))) return false;
+  const isTransactionRow = AMOUNT_PATTERN.test(`${textBefore}\t${getRowTextAfter(text, endIndex)}`);
+  const groupBefore = FINAL_GROUP_PATTERN.exec(textBefore)?.[0];
+  if (groupBefore) return !isTransactionRow && isSeparateFromGroup(match, groupBefore);
+  const isGrouped = endIndex - startIndex > cardNumber.length;
   if (isTransactionRow) return isGrouped && getCardBrand(cardNumber) !== null;
   return isGrouped || textBefore === '' || getCardBrand(cardNumber) !== null;
 }
 
-/** Returns the digits of each card number in `text` that is not one of `accountNumbers`. */
+function getEnding(printedNumber: string): string {
+  return removeSeparators(printedNumber).slice(-MIN_DIGIT_COUNT);
+}
+
+/** Returns the digits of each card number in `text` that does not end one of `accountNumbers`. */
 export function findCardNumbers(text: string, accountNumbers: string[]): string[] {
-  const excludedNumbers = new Set(accountNumbers.map(removeSeparators));
-  const cardNumbers: string[] = [];
-  let endIndex = 0;
-  for (const { index } of text.matchAll(START_PATTERN)) {
-    if (index < endIndex || isStackedGroup(text, index)) continue;
-    const match = matchCardNumber(text.slice(index, index + CONTEXT_LENGTH));
-    if (!match) continue;
-    endIndex = index + match.printedLength;
-    if (isPlausibleCard(text, index, match)) cardNumbers.push(match.cardNumber);
-  }
-  return cardNumbers.filter((cardNumber) => !excludedNumbers.has(cardNumber));
+  const accountEndings = new Set(accountNumbers.map(getEnding));
+  const repairedText = text.replace(DIGIT_GROUP_PATTERN, repairDigits);
+  const matches = [...repairedText.matchAll(START_PATTERN)].flatMap(({ index }) =>
+    findMatchesAt(repairedText, index),
+  );
+  return resolveOverlaps(matches)
+    .filter((match) => isPlausibleCard(text, match))
+    .map(({ cardNumber }) => cardNumber)
+    .filter((cardNumber) => !accountEndings.has(getEnding(cardNumber)));
 }

@@ -23,15 +23,20 @@ function isExpiryDate(text: string, match: RegExpExecArray, documentKind: Docume
   return documentKind === 'card' || !hasAdjacentWord;
 }
 
+function getSortKey([, month, , year]: RegExpExecArray): number {
+  return Number(`${year}${month}`);
+}
+
+function formatExpiry([, month, , year]: RegExpExecArray): string {
+  return `${month}/${year}`;
+}
+
 /** Returns the latest date that can be an expiry, as MM/YY. */
 export function findExpiry(text: string, documentKind: DocumentKind): string | undefined {
   // Both replacements keep every index, so the labels can be read from the original text.
   const repairedText = repairDigits(text).replace(DATE_RANGE_PATTERN, '$1 ');
-  const dates = [...repairedText.matchAll(DATE_PATTERN)]
-    .filter((match) => isExpiryDate(text, match, documentKind))
-    .map(([, month, , year]) => ({
-      expiry: `${month}/${year}`,
-      sortKey: Number(`${year}${month}`),
-    }));
-  return dates.sort((first, second) => second.sortKey - first.sortKey)[0]?.expiry;
+  const match = [...repairedText.matchAll(DATE_PATTERN)]
+    .sort((first, second) => getSortKey(second) - getSortKey(first))
+    .find((dateMatch) => isExpiryDate(text, dateMatch, documentKind));
+  return match && formatExpiry(match);
 }

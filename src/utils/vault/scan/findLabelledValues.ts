@@ -1,5 +1,7 @@
-const MAX_VALUE_LENGTH = 60;
-const MAX_ROW_DISTANCE = 3;
+import { getRowTextBefore, MAX_ROW_LENGTH } from './scanText';
+
+// The label's own row and the three below it.
+const SEARCHED_ROW_COUNT = 4;
 
 interface LabelledField {
   /** Needs the `g` flag. */
@@ -8,18 +10,28 @@ interface LabelledField {
   parseValue: (text: string) => string | undefined;
 }
 
-/** Returns the texts below a column heading at which its value may start. */
-function getTextsBelow(rows: string[][], rowIndex: number, cellIndex: number): string[] {
-  const columnCount = rows[rowIndex]?.length ?? 0;
-  const rowsBelow = rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ROW_DISTANCE);
-  // Counting from the right skips an address that is printed beside only one of the two rows.
-  if (columnCount > 1) return [rowsBelow[0]?.at(cellIndex - columnCount) ?? ''];
-  // Without column positions, several labels can precede their values.
-  const cells = rowsBelow.map(([cell = '']) => cell);
-  const numberCells = cells.filter(
-    (cell) => cell.length <= MAX_VALUE_LENGTH && /^[\d -]+$/.test(cell),
-  );
+/** Returns the texts below a label that fills its row. Several labels can precede their values. */
+function getStackedTexts(rowsBelow: string[]): string[] {
+  const cells = rowsBelow.flatMap((row) => row.split('\t', 1));
+  const numberCells = cells.filter((cell) => /^[\d -]+$/.test(cell));
   return [...cells.slice(0, 1), ...numberCells.flatMap((cell) => [cell, ...cell.split(' ')])];
+}
+
+/** Returns the texts at which the value of `label` may start, nearest first. */
+function getValueTexts(text: string, label: RegExpExecArray): string[] {
+  const endIndex = label.index + label[0].length;
+  const [restOfRow = '', ...rowsBelow] = text
+    .slice(endIndex, endIndex + SEARCHED_ROW_COUNT * MAX_ROW_LENGTH)
+    .split('\n', SEARCHED_ROW_COUNT);
+  const cells = restOfRow.split('\t');
+  const [restOfCell = '', nextCell = ''] = cells;
+  const adjacentText = restOfCell.replace(/^(?: ?\([^)]*\))?[ .:#-]*/, '') || nextCell;
+  // Adjacent digits are this label's value even when they are masked or misread.
+  if (/\d/.test(adjacentText)) return [adjacentText];
+  const isColumnHeading = cells.length > 1 || getRowTextBefore(text, label.index).includes('\t');
+  if (!isColumnHeading) return [adjacentText, ...getStackedTexts(rowsBelow)];
+  // Counting from the right skips an address that is printed beside only one of the two rows.
+  return [adjacentText, rowsBelow[0]?.split('\t').at(-cells.length) ?? ''];
 }
 
 /** Returns the value of each label: after it in the same row, or else below it. */
@@ -27,26 +39,7 @@ export function findLabelledValues(
   text: string,
   { labelPattern, parseValue }: LabelledField,
 ): string[] {
-  const rows = text.split('\n').map((line) => line.split('\t'));
-
-  function findValue(textAfter: string, rowIndex: number, cellIndex: number): string | undefined {
-    const restOfCell = textAfter.replace(/^ ?\([^)]*\)/, '').replace(/^[ .:#-]+/, '');
-    const adjacentText = restOfCell || (rows[rowIndex]?.[cellIndex + 1] ?? '');
-    // Adjacent digits are this label's value even when they are masked or misread.
-    const textsBelow = /\d/.test(adjacentText) ? [] : getTextsBelow(rows, rowIndex, cellIndex);
-    return [adjacentText, ...textsBelow]
-      .map((valueText) => parseValue(valueText.slice(0, MAX_VALUE_LENGTH)))
-      .find((value) => value !== undefined);
-  }
-
-  return rows.flatMap((cells, rowIndex) =>
-    cells.flatMap((cell, cellIndex) =>
-      [...cell.matchAll(labelPattern)].flatMap(({ index, 0: label }) => {
-        const endIndex = index + label.length;
-        return (
-          findValue(cell.slice(endIndex, endIndex + MAX_VALUE_LENGTH), rowIndex, cellIndex) ?? []
-        );
-      }),
-    ),
+  return [...text.matchAll(labelPattern)].flatMap(
+    (label) => getValueTexts(text, label).map(parseValue).find(Boolean) ?? [],
   );
 }

@@ -9,9 +9,15 @@ describe('card number', () => {
     ['with two groups on a line', '5105 1051\r\n0510 5100', '5105105105105100'],
     ['in groups of 4, 6 and 5', '3782 822463 10005', '378282246310005'],
     ['of 13 digits', '4222 2222 2222 2', '4222222222222'],
-    ['of 19 digits whose first 16 also pass', '4917 6100 0000 0000 003', '4917610000000000003'],
+    ['of 19 digits', '6205 5000 0000 0000 004', '6205500000000000004'],
     ['in full-width digits', '４２４２　４２４２　４２４２　４２４２', '4242424242424242'],
     ['before a security code', '4242 4242 4242 4242 123', '4242424242424242'],
+    ['before a security code that passes with it', '5555 5555 5555 4444 125', '5555555555554444'],
+    ['after a year', 'Member since 2019 4012 8888 8888 1881', '4012888888881881'],
+    ['after a security code', '7997 3782 822463 10005', '378282246310005'],
+    ['below a group that passes with its start', '7997\n3670 010200 0000', '36700102000000'],
+    ['stacked below a year', '2019\n4012\n8888\n8888\n1881', '4012888888881881'],
+    ['above a repeat of its first group', '5105 4111 1111 1110\n5105', '5105411111111110'],
     ['before an expiry', '4242 4242 4242 4242 08/29', '4242424242424242'],
     ['with O for 0', '51O5 1O51 O51O 51OO', '5105105105105100'],
     ['with I and l for 1', '4I11 11l1 1111 111I', '4111111111111111'],
@@ -25,11 +31,22 @@ describe('card number', () => {
     ['a repair that fails the checksum', '51O5 1O51 O51O 51O1'],
     ['a masked number', '**** **** **** 4242'],
     ['part of a longer number', '4242 4242 4242 4242 1234'],
+    ['a number of 20 digits', '4242 4242 4242 4242 4242'],
+    ['the end of a longer number', '1111 2222 4242 4242 4242 4242'],
+    ['the end of an account number', 'Account number 2100 4242 4242 4242 4242'],
+    ['the end of a reference', 'Reference 2100 4242 4242 4242 4242'],
     ['an international phone number', '+4222222222222'],
     ['a reference', 'Reference: 4242424242424242'],
     ['a number in a transaction row', '12/15 Payroll 4242424242424242 1,500.00'],
   ])('does not offer %s', (_, text) => {
     expect(extractValues('cardNumber', text)).toEqual([]);
+  });
+
+  test('offers both readings when the last three digits can be a security code', () => {
+    expect(extractValues('cardNumber', '4917 6100 0000 0000 003')).toEqual([
+      '4917610000000000003',
+      '4917610000000000',
+    ]);
   });
 
   test('offers a repeated number once', () => {

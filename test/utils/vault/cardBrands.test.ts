@@ -1,4 +1,4 @@
-import { getCardBrand } from '@/utils/vault/getCardBrand';
+import { getCardBrand } from '@/utils/vault/cardBrands';
 
 test.each([
   ['4242 4242 4242 4242', 'Visa'],
