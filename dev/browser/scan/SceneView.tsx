@@ -18,11 +18,9 @@ export function SceneView({ scene, isTorchOn }: SceneViewProps): ReactNode {
       style={{
         position: 'absolute',
         inset: 0,
-        display: 'flex',
-        alignItems: 'center',
-        padding: '108px 32px 210px',
+        padding: '108px 32px 0',
         overflow: 'hidden',
-        background: '#1C1C1C',
+        background: '#111111',
         filter: isTorchOn ? 'brightness(1.4)' : undefined,
       }}
     >

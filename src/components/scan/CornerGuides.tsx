@@ -35,7 +35,7 @@ export function CornerGuides({ isCardShaped }: CornerGuidesProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  area: { flex: 1, justifyContent: 'center', padding: SPACING.xl, paddingTop: SPACING.sm },
+  area: { flex: 1, padding: SPACING.xl, paddingTop: SPACING.sm },
   cardFrame: { width: '100%', maxHeight: '100%', aspectRatio: CARD_FRAME_ASPECT_RATIO },
   pageFrame: { flex: 1 },
   corner: {

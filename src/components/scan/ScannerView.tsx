@@ -39,19 +39,28 @@ export function ScannerView({
   const [isPreviewReady, setIsPreviewReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { title, hint } = SCAN_SUBJECTS[subject];
+  const isCard = subject === 'bank';
   const isCameraReady = status === 'granted' && isPreviewReady;
   const isCameraUnavailable = status !== 'granted' && status !== 'pending';
   const pickPhoto = (): void => onScan(photoPicker.pickPhoto);
+
+  function stopPreview(): void {
+    setIsPreviewReady(false);
+    reportFailure();
+  }
+
   // A flattened view would pass taps to the overlay's backdrop, which closes the scanner.
   return (
     <View role="dialog" aria-label={title} collapsable={false} style={styles.view}>
       {status === 'granted' && (
-        <camera.Preview
-          ref={cameraRef}
-          isTorchOn={isTorchOn && !isReviewing}
-          onReady={() => setIsPreviewReady(true)}
-          onError={reportFailure}
-        />
+        <View style={isCard ? styles.cardPreview : StyleSheet.absoluteFill}>
+          <camera.Preview
+            ref={cameraRef}
+            isTorchOn={isTorchOn && !isReviewing}
+            onReady={() => setIsPreviewReady(true)}
+            onError={stopPreview}
+          />
+        </View>
       )}
       <ScannerHeader
         title={title}
@@ -63,7 +72,7 @@ export function ScannerView({
       {isCameraUnavailable ? (
         <CameraUnavailableView status={status} onRetry={requestAccess} />
       ) : (
-        <CornerGuides isCardShaped={subject === 'bank'} />
+        <CornerGuides isCardShaped={isCard} />
       )}
       <ScannerFooter>
         <ScanStatus
@@ -91,4 +100,8 @@ export function ScannerView({
   );
 }
 
-const styles = StyleSheet.create({ view: { flex: 1 } });
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  // Autofocus weighs the centre of the preview, which the sensor's own ratio puts inside the guides.
+  cardPreview: { position: 'absolute', width: '100%', aspectRatio: 3 / 4 },
+});

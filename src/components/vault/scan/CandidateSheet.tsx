@@ -54,6 +54,7 @@ export function CandidateSheet({
       <Sheet
         title={`Found ${formatCount(candidates.length, 'detail')}`}
         subtitle="Read on this phone. The photo is not kept."
+        isBackdropClear
         footer={
           <ReviewActions
             confirmLabel={
