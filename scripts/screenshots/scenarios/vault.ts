@@ -95,6 +95,30 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'vault-entries missing',
+    dataSet: null,
+    async runSteps(context) {
+      const { captureScreen, enterText, openTab, page, pressButton, pressPanelButton } = context;
+      await openTab('Vault');
+      await pressButton('New entry');
+      await pressButton('Bank account');
+      await enterText('Title', 'Savings');
+      await pressButton('Save');
+      await pressButton('Not now');
+      await pressButton('Savings');
+      await captureScreen('vault-bank-no-details');
+      await pressPanelButton('Go to background');
+      await pressPanelButton('Remove the screen lock');
+      await context.selectPanelOption('Device security', 'screenLock');
+      await page.clock.fastForward('01:00');
+      await pressPanelButton('Resume');
+      await pressButton('Start a new vault');
+      await pressButton('Erase and start again');
+      await page.getByText('Entry not found').waitFor();
+      await captureScreen('vault-entry-not-found');
+    },
+  },
+  {
     name: 'vault-entries extreme',
     dataSet: 'extreme',
     async runSteps({ captureScreen, openTab, pressButton }) {

@@ -44,6 +44,7 @@ export function VaultEntryEditScreen({
   const writeOnce = useSingleWrite();
 
   function saveEntry(input: VaultEntryInput): void {
+    if (entry && !hasUnsavedChanges) return;
     if (entry) return vault.updateEntry(entry.id, input);
     // The passphrase offer follows the first entry, and a toast would cover its buttons.
     const isFirstEntry = vault.store.getState().entries.length === 0;

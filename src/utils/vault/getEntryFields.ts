@@ -24,39 +24,40 @@ export interface EntryField {
   maskedText?: string;
 }
 
-export function createField(
-  name: VaultFieldName,
-  text: string,
-  overrides?: Partial<EntryField>,
-): EntryField {
+/** Payment forms limit the length of a pasted number, so its separators would cut off digits. */
+export function getClipboardText(name: VaultFieldName, text: string): string {
+  return name === 'cardNumber' || name === 'iban' ? removeSeparators(text).toUpperCase() : text;
+}
+
+export function createField(name: VaultFieldName, text: string, maskedText?: string): EntryField {
   const label = VAULT_FIELD_LABELS[name];
-  return { name, label, displayText: text, clipboardText: text, ...overrides };
+  return {
+    name,
+    label,
+    displayText: text,
+    clipboardText: getClipboardText(name, text),
+    maskedText,
+  };
 }
 
 export function createSecretField(name: VaultFieldName, text: string): EntryField {
-  return createField(name, text, { maskedText: SECRET_MASK });
+  return createField(name, text, SECRET_MASK);
 }
 
 function createFields(entry: VaultEntryInput): EntryField[] {
   switch (entry.type) {
     case 'bank':
       return [
-        createField('cardNumber', formatCardNumber(entry.cardNumber), {
-          clipboardText: removeSeparators(entry.cardNumber),
-          maskedText: maskCardNumber(entry.cardNumber),
-        }),
+        createField(
+          'cardNumber',
+          formatCardNumber(entry.cardNumber),
+          maskCardNumber(entry.cardNumber),
+        ),
         createField('expiry', entry.expiry),
-        createField('pin', entry.pin, { maskedText: PIN_MASK }),
-        createField('accountNumber', entry.accountNumber, {
-          maskedText: maskNumber(entry.accountNumber),
-        }),
-        createField('sortOrRouting', entry.sortOrRouting, {
-          maskedText: maskSortCode(entry.sortOrRouting),
-        }),
-        createField('iban', formatIban(entry.iban), {
-          clipboardText: removeSeparators(entry.iban).toUpperCase(),
-          maskedText: maskIban(entry.iban),
-        }),
+        createField('pin', entry.pin, PIN_MASK),
+        createField('accountNumber', entry.accountNumber, maskNumber(entry.accountNumber)),
+        createField('sortOrRouting', entry.sortOrRouting, maskSortCode(entry.sortOrRouting)),
+        createField('iban', formatIban(entry.iban), maskIban(entry.iban)),
         createField('holder', entry.holder),
       ];
     case 'login':

@@ -1,5 +1,6 @@
 import type { VaultFieldName } from '@/constants/vaultFieldLabels';
 import type { VaultEntryInput } from '@/schemas/vault';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { maskNumber } from './bankNumberFormats';
 import { type EntryField, getEntryFields } from './getEntryFields';
@@ -22,9 +23,10 @@ interface EntrySummary {
 function getSubtitle(entry: VaultEntryInput, primaryField: EntryField | undefined): string {
   switch (entry.type) {
     case 'bank':
-      return [entry.bankName, primaryField && maskNumber(primaryField.clipboardText)]
-        .filter(Boolean)
-        .join(' · ');
+      return joinDetails([
+        entry.bankName,
+        primaryField ? maskNumber(primaryField.clipboardText) : '',
+      ]);
     case 'login':
       return entry.username || entry.website;
     case 'note':

@@ -38,6 +38,23 @@ test('a double tap on Save adds one entry', async () => {
   expect(getEntryTitles(vault)).toEqual(['Mail']);
 });
 
+test('saving an unchanged entry keeps its date', async () => {
+  await openEntryEditor(BANK_INPUT);
+  jest.setSystemTime(new Date('2027-03-01T12:00:00'));
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Last changed Jan 8, 2027')).toBeOnTheScreen();
+});
+
+test('a card number is copied without spaces', async () => {
+  const { device } = await openEntryEditor(BANK_INPUT);
+
+  await pressButton('Copy Card number');
+
+  expect(device.fakes.latestCalls.getState().copiedSecret?.text).toBe('4242424242424242');
+});
+
 test('a full disk shows an error and keeps the input', async () => {
   const { device } = await openEntryEditor(BANK_INPUT);
   await enterText('Title', 'Bills');

@@ -55,6 +55,14 @@ test('the card graphic names the brand', async () => {
   expect(screen.getByText('Visa')).toBeOnTheScreen();
 });
 
+test('a bank account without details offers to add them', async () => {
+  await openEntry({ ...EMPTY_VAULT_ENTRIES.bank, title: 'Savings' });
+
+  await pressButton('Add details');
+
+  expect(screen.getByRole('heading', { name: 'Edit account' })).toBeOnTheScreen();
+});
+
 test('a website opens in the browser', async () => {
   const { device } = await openEntry({ ...MAIL_INPUT, website: 'mail.example.com' });
 

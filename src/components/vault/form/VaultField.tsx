@@ -6,6 +6,7 @@ import type { TextFieldProps } from '@/components/ui/TextField';
 import { CopyButton } from '@/components/vault/entry/CopyButton';
 import { VAULT_FIELD_LABELS, type VaultFieldName } from '@/constants/vaultFieldLabels';
 import type { VaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
+import { getClipboardText } from '@/utils/vault/getEntryFields';
 
 export interface VaultFieldProps extends Partial<TextFieldProps> {
   form: VaultEntryForm;
@@ -28,7 +29,10 @@ export function VaultField({
       name={name}
       label={label}
       isPrivate
-      trailing={fieldProps.isSecret && text !== '' && <CopyButton fieldLabel={label} text={text} />}
+      trailing={
+        fieldProps.isSecret &&
+        text !== '' && <CopyButton fieldLabel={label} text={getClipboardText(name, text)} />
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { HighlightCard } from '@/components/ui/HighlightCard';
 import { formatCount } from '@/utils/formatCount';
+import { joinDetails } from '@/utils/joinDetails';
 import type { VaultHealth } from '@/utils/vault/checkVaultHealth';
 import { summarizeVaultHealth } from '@/utils/vault/describeVaultHealth';
 
@@ -16,7 +17,7 @@ export function HealthCard({ health }: HealthCardProps): ReactNode {
   const navigation = useNavigation();
   const { problemCount, phrases } = summarizeVaultHealth(health);
   const isHealthy = problemCount === 0;
-  const summary = phrases.map((phrase) => phrase.replace(' ', NO_BREAK_SPACE)).join(' · ');
+  const summary = joinDetails(phrases.map((phrase) => phrase.replace(' ', NO_BREAK_SPACE)));
   return (
     <HighlightCard
       icon="shield-checkmark"
