@@ -127,7 +127,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('restore-no-screen-lock');
       await context.selectPanelOption('Device security', 'screenLock');
       await pressButton('Restore everything');
-      await page.getByText('Start a new vault').waitFor();
+      await context.getControl('button', 'Start a new vault').waitFor();
       await captureScreen('restore-key-lost');
       await pressButton('Start a new vault');
       await captureScreen('restore-new-vault');
@@ -139,6 +139,22 @@ export const scenarios: Scenario[] = [
       await pressButton('Cancel');
       await pressButton('Keep');
       await captureScreen('restore-keep');
+    },
+  },
+  {
+    name: 'backup passphrase change',
+    dataSet: 'typical',
+    async runSteps(context) {
+      const { captureScreen, enterText, page, pressButton } = context;
+      await createFirstBackup(context);
+      await pressButton('Back');
+      await pressButton(/^Vault passphrase/);
+      await enterText('New passphrase', 'copper kettle meadow');
+      await enterText('Repeat passphrase', 'copper kettle meadow');
+      await pressButton('Save');
+      await pressButton(/^Backup and restore/);
+      await page.getByText('Old passphrase').waitFor();
+      await captureScreen('backup-old-passphrase');
     },
   },
   {

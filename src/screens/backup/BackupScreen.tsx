@@ -31,14 +31,15 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Backup and restore" onBack={navigation.goBack} />
-      <ScreenScrollView>
+      {/* A new key resets the scroll offset, so the undo card is in view after a restore. */}
+      <ScreenScrollView key={latestRestore?.snapshotId}>
         {latestRestore && <UndoRestoreCard record={latestRestore} />}
         {isConnected && status.name !== 'restoreOffered' && <BackupStatusCard />}
         {!isConnected && (
           <IllustratedCard
             icon="cloud-upload"
             title="Lose your phone, not your data"
-            message="Choose a folder in your own cloud drive. Tuckbox backs up there weekly, and finds any backups it already holds. Drive not listed? Use a backup file."
+            message="Choose a folder in your cloud drive for weekly backups and restores. Drive not listed? Use a backup file."
           >
             <Button
               label="Connect your drive"
