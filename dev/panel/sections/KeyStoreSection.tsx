@@ -1,7 +1,7 @@
+import { vaultEntriesTable } from '@/database/tables/vault';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { vaultEntriesTable } from '@/database/tables/vault';
 import { CheckboxControl, Section, SelectControl } from '@dev/panel/controls';
 import type { PanelProps } from '@dev/panel/PanelProps';
 

@@ -90,6 +90,6 @@ export function ImportPreviewList({ preview }: ImportPreviewListProps): ReactNod
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  count: { flexGrow: 1, minWidth: 56 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  count: { flexGrow: 1 },
 });

@@ -25,7 +25,7 @@ const CONTENT: Record<
     icon: 'lock-closed',
     prefix: 'Your vault is ',
     highlight: 'locked',
-    message: 'Encrypted on this phone. Open it with your fingerprint, face or screen lock.',
+    message: 'Encrypted on this phone. Open it the way you unlock your screen.',
   },
   noScreenLock: {
     icon: 'keypad',
