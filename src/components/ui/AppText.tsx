@@ -38,6 +38,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      // React Native maps aria-live on a View, but not on a Text.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -47,8 +48,9 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactNode {
+  useAnnouncement(message);
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+    <AppText role="alert" variant="caption" color="danger">
       {message}
     </AppText>
   );

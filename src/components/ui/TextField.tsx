@@ -66,6 +66,8 @@ export function TextField({
           keyboardType={isRevealed ? 'visible-password' : undefined}
           {...(isPrivate && SECRET_INPUT_PROPS)}
           {...inputProps}
+          // Android reads a capitalisation flag as a numeric input type, and then removes the mask.
+          {...(isSecret && { autoCapitalize: 'none' })}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
