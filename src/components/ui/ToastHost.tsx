@@ -1,19 +1,20 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 
-import { CONTROL_HEIGHT, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, CONTROL_HEIGHT, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { useServices } from '@/providers/ServicesContext';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { hideToast, type ToastContent } from './showToast';
 import { toastClearanceStore } from './toastClearance';
+import { Touchable } from './Touchable';
 
 // Clears the tab bar's disc and the main button of a sheet.
 const BOTTOM_OFFSET = 92;
@@ -26,17 +27,23 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const footerHeight = useStore(toastClearanceStore);
   const defaultOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      avoidKeyboard={false}
-      bottomOffset={Math.max(defaultOffset, footerHeight + SPACING.sm)}
-    />
+    // The library reads bottomOffset once for each toast, so it would not follow the keyboard.
+    <View style={[styles.area, { bottom: Math.max(defaultOffset, footerHeight + SPACING.sm) }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={0}
+        animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : ANIMATION_DURATION_MS }}
+      />
+    </View>
   );
 }
 
@@ -62,20 +69,27 @@ function ToastCard({ content }: ToastCardProps): ReactNode {
         {message}
       </AppText>
       {action && (
-        <Button
-          label={action.label}
-          variant="linkOnHeader"
+        <Touchable
+          aria-label={action.label}
+          // Otherwise the library's swipe handler cancels a tap that moves by more than 2 dp.
+          cancelable={false}
           onPress={() => {
             hideToast();
             action.onPress();
           }}
-        />
+          style={styles.action}
+        >
+          <AppText font="medium" color="accent">
+            {action.label}
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -91,4 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   errorCard: { borderLeftColor: colors.dangerOnHeader },
   message: { flex: 1, margin: SPACING.md },
+  action: { paddingLeft: SPACING.sm, paddingRight: SPACING.xl },
 }));
