@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { PickerSheet } from '@/components/ui/PickerSheet';
+import { showToast } from '@/components/ui/showToast';
 import type { DateTimePickerProps } from '@/interfaces/DateTimePickerProps';
 import { useTheme } from '@/providers/ThemeProvider';
 
@@ -16,6 +17,10 @@ function AndroidPicker({ mode, initialValue, onConfirm, onCancel }: DateTimePick
       is24Hour: getDeviceLocale().uses24HourClock,
       onValueChange: (_event, value) => onConfirm(value),
       onDismiss: onCancel,
+      onError() {
+        onCancel();
+        showToast({ outcome: 'error', message: `Couldn’t open the ${mode} picker. Try again.` });
+      },
     }),
   );
 

@@ -15,10 +15,12 @@ export function useExclusiveTask(): ExclusiveTask {
       if (isRunningRef.current) return;
       isRunningRef.current = true;
       setIsRunning(true);
-      await task().finally(() => {
+      try {
+        await task();
+      } finally {
         isRunningRef.current = false;
         setIsRunning(false);
-      });
+      }
     },
   };
 }
