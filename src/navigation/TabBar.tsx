@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -22,6 +22,8 @@ const TABS: { name: keyof TabParamList; icon: IconName; activeIcon: IconName }[]
 const TAB_WIDTH_PERCENTAGE = 100 / TABS.length;
 // At a larger scale "Birthdays" exceeds a fifth of a 320 dp screen.
 const MAX_LABEL_SCALE = 1.15;
+// iOS has no trait for a tab, so VoiceOver would not present it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {TABS.map((tab) => (
         <Touchable
           key={tab.name}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={tab.name}
           aria-selected={tab === activeTab}
           onPress={() => navigation.navigate(tab.name)}

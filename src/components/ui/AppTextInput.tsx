@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, FONT_SIZES, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/providers/ThemeProvider';
@@ -16,6 +16,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS ignores cursorColor. On Android this prop would make the selection opaque.
+      selectionColor={Platform.select({ ios: colors.accent })}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       {...inputProps}

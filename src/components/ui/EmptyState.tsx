@@ -22,7 +22,12 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      // Inside a list, a view that bounces on iOS would take the list's drags.
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {illustration}
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
