@@ -17,7 +17,7 @@ const DEVICE_PACKAGES = {
   message: 'Import device packages only in src/adapters.',
 };
 const UI_PACKAGES = {
-  regex: '^(react|react-native.*|expo|@react-navigation/.*|zustand)$',
+  regex: '^(react|react-native.*|expo(-.*)?|@react-navigation/.*|zustand)$',
   message: 'This layer has no React or Expo imports.',
 };
 const BARREL_IMPORTS = [
@@ -36,6 +36,7 @@ const MISSING_HERMES_PROPERTIES = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
+  { object: 'globalThis', property: 'crypto' },
   { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
 ];
 const MISSING_HERMES_GLOBALS = [
@@ -48,6 +49,7 @@ const MISSING_HERMES_GLOBALS = [
 ];
 const MISSING_HERMES_SYNTAX = [
   'Literal[regex.flags=/v/]',
+  '[callee.name="RegExp"][arguments.1.value=/v/]',
   // Iterator helpers, such as map.values().filter(...).
   'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
     '[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"]',
@@ -62,17 +64,25 @@ function forbidLayerImports(layer, forbiddenLayers) {
 const IMPORT_ZONES = [
   { target: ['./src', './index.ts'], from: ['./dev', './test', './bench', './scripts'] },
   forbidLayerImports('screens', ['adapters', 'database']),
+  forbidLayerImports('navigation', ['adapters', 'database']),
+  forbidLayerImports('widgets', ['adapters', 'database']),
   forbidLayerImports('components', ['screens', 'adapters', 'database']),
   forbidLayerImports('hooks', ['screens', 'components', 'adapters', 'database']),
+  forbidLayerImports('providers', ['screens', 'components', 'adapters', 'database']),
   forbidLayerImports('services', [...UI_LAYERS, 'adapters']),
   forbidLayerImports('database', [...UI_LAYERS, 'adapters', 'services']),
   forbidLayerImports('interfaces', [...UI_LAYERS, 'adapters', 'services']),
   forbidLayerImports('utils', [...UI_LAYERS, 'adapters', 'services', 'database']),
   forbidLayerImports('schemas', [...UI_LAYERS, 'adapters', 'services', 'database']),
-  { target: './src/*/vault/**', from: './src/*/ads/**', message: 'The vault never shows ads.' },
+  forbidLayerImports('constants', [...UI_LAYERS, 'adapters', 'services', 'database']),
+  {
+    target: './src/*/vault/**',
+    from: ['./src/*/ads/**', './src/*/AdSlot.ts'],
+    message: 'The vault never shows ads.',
+  },
   {
     target: ['./src/widgets/**', './src/*/widgets/**'],
-    from: ['./src/*/vault/**', './src/**/vault.ts'],
+    from: ['./src/*/vault/**', './src/**/vault*.ts'],
     message: 'Other apps can read widget content.',
   },
 ];
@@ -111,6 +121,8 @@ module.exports = defineConfig([
     files: ['src/**', 'index.ts'],
     rules: {
       'no-console': 'error',
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+      'import/no-nodejs-modules': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns: [DEVICE_PACKAGES] }],
       'no-restricted-properties': [
@@ -124,6 +136,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
+          message: 'Browser behaviour belongs in dev/.',
+        },
         ...MISSING_HERMES_SYNTAX.map((selector) => ({ selector, message: HERMES_MESSAGE })),
       ],
     },
