@@ -10,8 +10,10 @@ import {
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
+import { useExitAnimation } from '@/hooks/useExitAnimation';
 import { useServices } from '@/providers/ServicesContext';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
@@ -48,14 +50,24 @@ export function Overlay({ onDismiss, ...backdropProps }: OverlayProps): ReactNod
 
 function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: OverlayProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
+  const exitAnimation = useExitAnimation('fade');
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content already pads.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
       {!isBackdropClear && (
-        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+        <Animated.View exiting={exitAnimation} style={StyleSheet.absoluteFill}>
+          <Animated.View style={[styles.backdrop, fadeStyle]} />
+        </Animated.View>
       )}
-      <View onAccessibilityEscape={onDismiss} style={[styles.fill, style]}>
+      {/* A flattened view would never receive the escape gesture. */}
+      <View collapsable={false} onAccessibilityEscape={onDismiss} style={[styles.fill, style]}>
         <Pressable
           role="button"
           aria-label="Close"
@@ -70,5 +82,5 @@ function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: Overla
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
 }));

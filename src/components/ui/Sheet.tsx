@@ -1,32 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ANIMATION_DURATION_MS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useEntranceProgress } from '@/hooks/useEntranceProgress';
-import { createThemedStyles } from '@/providers/ThemeProvider';
+import { SPACING } from '@/constants/theme';
 
-import { AppText } from './AppText';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { Overlay } from './Overlay';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-const DRAG_ACTIVATION_DISTANCE = 10;
-const DRAG_DISMISS_DISTANCE = 80;
-
-interface SheetProps {
-  title: string;
-  subtitle?: string;
-  headerAction?: ReactNode;
-  /** Stays visible below the scrolling content and above the keyboard. */
-  footer?: ReactNode;
+interface SheetProps extends SheetPanelProps {
   /** Asks for confirmation before a dismissal calls `onClose`. */
   hasUnsavedChanges?: boolean;
   /** Leaves the content behind the sheet undimmed. */
   isBackdropClear?: boolean;
-  onClose: () => void;
-  children: ReactNode;
 }
 
 /** A bottom sheet that is open while mounted. */
@@ -36,7 +22,6 @@ export function Sheet({
   onClose,
   ...panelProps
 }: SheetProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isConfirming, setIsConfirming] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
@@ -56,92 +41,4 @@ export function Sheet({
   );
 }
 
-function SheetPanel({
-  title,
-  subtitle,
-  headerAction,
-  footer,
-  onClose,
-  children,
-}: SheetProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const progress = useEntranceProgress();
-  const dragOffset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: `${(1 - progress.get()) * 100}%` as const },
-      { translateY: dragOffset.get() },
-    ],
-  }));
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      dragOffset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
-      if (translationY > DRAG_DISMISS_DISTANCE) onClose();
-    });
-  return (
-    <Animated.View
-      role="dialog"
-      aria-label={title}
-      style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }, slideStyle]}
-    >
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.header}>
-          <View style={styles.handle} />
-          <View style={styles.titleRow}>
-            <View style={styles.titleText}>
-              <AppText role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="caption" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </View>
-            {headerAction}
-          </View>
-        </View>
-      </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
-    </Animated.View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  overlay: { justifyContent: 'flex-end' },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-  },
-  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, gap: SPACING.xs },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
-  },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: SPACING.xl,
-    paddingRight: SPACING.sm,
-  },
-  titleText: { flex: 1, paddingTop: SPACING.xs, paddingRight: SPACING.md },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
-}));
+const styles = StyleSheet.create({ overlay: { justifyContent: 'flex-end' } });
