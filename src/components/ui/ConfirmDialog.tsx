@@ -5,7 +5,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
-import { useExitAnimation } from '@/hooks/useExitAnimation';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -43,18 +42,12 @@ function DialogPanel({
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
   const progress = useEntranceProgress();
-  const exitAnimation = useExitAnimation('fade');
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 0.92 + 0.08 * progress.get() }],
   }));
   useAnnouncement(`${title} ${message}`);
   return (
-    <Animated.View
-      role="alertdialog"
-      aria-label={title}
-      exiting={exitAnimation}
-      style={[styles.panel, scaleStyle]}
-    >
+    <Animated.View role="alertdialog" aria-label={title} style={[styles.panel, scaleStyle]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="title" align="center">
           {title}

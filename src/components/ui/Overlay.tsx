@@ -13,7 +13,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
-import { useExitAnimation } from '@/hooks/useExitAnimation';
 import { useServices } from '@/providers/ServicesContext';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
@@ -52,7 +51,6 @@ function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: Overla
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
-  const exitAnimation = useExitAnimation('fade');
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
     <KeyboardAvoidingView
@@ -62,9 +60,7 @@ function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: Overla
       style={styles.fill}
     >
       {!isBackdropClear && (
-        <Animated.View exiting={exitAnimation} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.backdrop, fadeStyle]} />
-        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
       )}
       {/* A flattened view would never receive the escape gesture. */}
       <View collapsable={false} onAccessibilityEscape={onDismiss} style={[styles.fill, style]}>
@@ -82,5 +78,5 @@ function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: Overla
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
 }));

@@ -2,6 +2,8 @@ import { createContext, type ReactNode, use, useId, useLayoutEffect, useState } 
 import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { OverlayLayerView } from './OverlayLayerView';
+
 interface OverlayLayer {
   content: ReactNode;
   isVisible: boolean;
@@ -30,14 +32,9 @@ export function OverlayHost({ children }: OverlayHostProps): ReactNode {
         {children}
       </View>
       {layers.map(([id, { content, isVisible }]) => (
-        <View
-          key={id}
-          aria-hidden={id !== topLayerId}
-          collapsable={false}
-          style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
-        >
+        <OverlayLayerView key={id} isVisible={isVisible} isTopLayer={id === topLayerId}>
           {content}
-        </View>
+        </OverlayLayerView>
       ))}
     </OverlayStoreContext>
   );
@@ -67,4 +64,4 @@ export function OverlayPortal({ isVisible, children }: OverlayPortalProps): null
   return null;
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
-import { useExitAnimation } from '@/hooks/useExitAnimation';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -38,7 +37,6 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
-  const exitAnimation = useExitAnimation('slide');
   const dragOffset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [
@@ -59,7 +57,6 @@ export function SheetPanel({
     <Animated.View
       role="dialog"
       aria-label={title}
-      exiting={exitAnimation}
       style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }, slideStyle]}
     >
       <GestureDetector gesture={dragGesture}>

@@ -66,7 +66,7 @@ export function TextField({
           keyboardType={isRevealed ? 'visible-password' : undefined}
           {...(isPrivate && SECRET_INPUT_PROPS)}
           {...inputProps}
-          // Android reads a capitalisation flag as a numeric input type, and then removes the mask.
+          // Android reads a capitalisation flag as a numeric input type, so Hide would not mask.
           {...(isSecret && { autoCapitalize: 'none' })}
           onFocus={(event) => {
             setIsFocused(true);

@@ -19,7 +19,7 @@ test('Show reveals a secret', async () => {
   expect(screen.getByLabelText('PIN')).toHaveProp('secureTextEntry', false);
 });
 
-test('a secret ignores autoCapitalize, which removes the mask on Android', async () => {
+test('a secret ignores autoCapitalize, which prevents masking on Android', async () => {
   await renderComponent(<TextField label="Sort code" autoCapitalize="characters" isSecret />);
 
   expect(screen.getByLabelText('Sort code')).toHaveProp('autoCapitalize', 'none');
