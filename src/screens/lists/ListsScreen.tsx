@@ -61,7 +61,7 @@ export function ListsScreen(): ReactNode {
       <ScreenList
         data={activeLists}
         renderItem={({ item }) => <ListCard list={item} currentDateTime={currentDateTime} />}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, allLists.length === 0 && styles.emptyContent]}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
@@ -73,7 +73,7 @@ export function ListsScreen(): ReactNode {
         ListEmptyComponent={
           <View style={styles.emptyState}>
             <EmptyState
-              illustration={<ListsIllustration />}
+              illustration={templates.length === 0 && <ListsIllustration />}
               title="No lists yet"
               message={`Type “${formatExampleLine(formatters)}” and watch the total add up as you shop.`}
               action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}
@@ -103,6 +103,7 @@ export function ListsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  emptyContent: { paddingTop: SPACING.sm },
   // zIndex keeps the header touchable where the empty state's padding overlaps it.
   header: { gap: SPACING.md, zIndex: 1 },
   // Cancels the list's gap and the empty state's padding, so both actions fit above the ad.
