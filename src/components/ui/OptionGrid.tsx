@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { AppText } from './AppText';
@@ -32,6 +33,9 @@ export function OptionGrid<Value extends string | number>({
   onChange,
 }: OptionGridProps<Value>): ReactNode {
   const styles = useStyles();
+  const fittedColumnCount = useLargeText() ? Math.max(columnCount - 1, 1) : columnCount;
+  // Rounded down, so that the widths of one row never sum to more than 100%.
+  const widthPercentage = Math.floor(1000 / fittedColumnCount) / 10;
   return (
     <View role="radiogroup" style={styles.grid}>
       {options.map((option) => (
@@ -41,7 +45,7 @@ export function OptionGrid<Value extends string | number>({
           aria-label={formatOption(option)}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+          style={[styles.cell, { width: `${widthPercentage}%` }]}
         >
           <View style={[styles.option, option.value === value && styles.selectedOption]}>
             <AppText

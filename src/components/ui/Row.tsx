@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -29,19 +30,25 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  const maxLineCount = useLargeText() ? 4 : 2;
   const contentStyle = [styles.content, action !== undefined && styles.contentBeforeAction];
   const content = (
     <>
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" font={titleFont} numberOfLines={2} style={styles.title}>
+          <AppText
+            variant="rowTitle"
+            font={titleFont}
+            numberOfLines={maxLineCount}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {titleBadge}
         </View>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -8,6 +8,9 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// A title shares its line with buttons. A tab's title is already twice the size of body text.
+const MAX_NESTED_TITLE_SCALE = 1.15;
+
 interface ScreenHeaderProps {
   title: ReactNode;
   /** Adds a back button, and selects the smaller title of a nested screen. */
@@ -31,6 +34,7 @@ export function ScreenHeader({ title, onBack, actions, children }: ScreenHeaderP
               role="heading"
               variant={onBack ? 'title' : 'display'}
               color="textOnHeader"
+              maxFontSizeMultiplier={onBack ? MAX_NESTED_TITLE_SCALE : 1}
               numberOfLines={1}
             >
               {title}

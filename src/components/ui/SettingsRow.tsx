@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
+import { joinDetails } from '@/utils/joinDetails';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -24,17 +27,18 @@ export function SettingsRow({
   control,
   onPress,
 }: SettingsRowProps): ReactNode {
+  const isTextLarge = useLargeText();
   return (
     <Row
       aria-label={onPress && (value ? `${title}, ${value}` : title)}
       accessibilityHint={subtitle}
       title={title}
       titleFont="medium"
-      subtitle={subtitle}
+      subtitle={isTextLarge ? joinDetails([value ?? '', subtitle ?? '']) : subtitle}
       leading={<IconTile icon={icon} shape="circle" />}
       trailing={
         <>
-          {value ? (
+          {value && !isTextLarge ? (
             <AppText variant="caption" color="textSecondary" align="right" style={styles.value}>
               {value}
             </AppText>

@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { useStore } from 'zustand';
 
 import { ANIMATION_DURATION_MS, CONTROL_HEIGHT, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useServices } from '@/providers/ServicesContext';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
@@ -55,6 +56,7 @@ function ToastCard({ content }: ToastCardProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices().adapters;
   const { message, outcome, icon, action } = content;
+  const maxLineCount = useLargeText() ? 8 : 4;
   const isError = outcome === 'error';
 
   useEffect(() => haptics.playNotification(content.outcome ?? 'success'), [haptics, content]);
@@ -65,7 +67,7 @@ function ToastCard({ content }: ToastCardProps): ReactNode {
         name={icon ?? (isError ? 'alert-circle' : 'checkmark-circle')}
         color={isError ? 'dangerOnHeader' : 'accent'}
       />
-      <AppText color="textOnHeader" numberOfLines={4} style={styles.message}>
+      <AppText color="textOnHeader" numberOfLines={maxLineCount} style={styles.message}>
         {message}
       </AppText>
       {action && (
