@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { TextInput } from 'react-native';
 
 import { ItemEditSheet } from '@/components/lists/ItemEditSheet';
 import { ItemEntryField } from '@/components/lists/ItemEntryField';
 import { ItemList } from '@/components/lists/ItemList';
 import { ListFooter } from '@/components/lists/ListFooter';
 import { ListMenuButton } from '@/components/lists/ListMenuButton';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { LeaveGuardDialog } from '@/components/ui/LeaveGuardDialog';
 import { NotFoundView } from '@/components/ui/NotFoundView';
 import { Screen } from '@/components/ui/Screen';
@@ -49,7 +49,7 @@ export function ListDetailScreen({
   if (!list) return <NotFoundView subject="List" />;
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <KeyboardAvoidingBody>
         <ScreenHeader
           title={list.title}
           onBack={navigation.goBack}
@@ -71,7 +71,7 @@ export function ListDetailScreen({
           onContentSizeChange={handleContentSizeChange}
         />
         <ListFooter list={list} items={items} />
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingBody>
       {editedItem && (
         <ItemEditSheet
           key={editedItem.id}
@@ -84,5 +84,3 @@ export function ListDetailScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });
