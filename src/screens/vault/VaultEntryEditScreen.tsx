@@ -13,6 +13,8 @@ import { DeleteEntryButton } from '@/components/vault/entry/DeleteEntryButton';
 import { BankFields } from '@/components/vault/form/BankFields';
 import { LoginFields } from '@/components/vault/form/LoginFields';
 import { NoteFields } from '@/components/vault/form/NoteFields';
+import { ScanButton } from '@/components/vault/form/ScanButton';
+import { VaultField } from '@/components/vault/form/VaultField';
 import { EMPTY_VAULT_ENTRIES } from '@/constants/emptyVaultEntries';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
@@ -23,17 +25,17 @@ import { useServices } from '@/providers/ServicesContext';
 import type { VaultEntryInput } from '@/schemas/vault';
 
 const FORMS = {
-  bank: { shortNoun: 'account', Fields: BankFields },
-  login: { shortNoun: 'login', Fields: LoginFields },
-  note: { shortNoun: 'note', Fields: NoteFields },
-};
+  bank: { shortNoun: 'account', Fields: BankFields, firstFieldName: 'bankName' },
+  login: { shortNoun: 'login', Fields: LoginFields, firstFieldName: 'website' },
+  note: { shortNoun: 'note', Fields: NoteFields, firstFieldName: 'notes' },
+} as const;
 
 export function VaultEntryEditScreen({
   route,
   navigation,
 }: ScreenProps<'VaultEntryEdit'>): ReactNode {
   const { entryId, entryType } = route.params;
-  const { shortNoun, Fields } = FORMS[entryType];
+  const { shortNoun, Fields, firstFieldName } = FORMS[entryType];
   const { vault } = useServices();
   const entry = useVaultEntry(entryId);
   const { form, hasUnsavedChanges, isResumed, closeDraft } = useVaultEntryForm(
@@ -80,7 +82,15 @@ export function VaultEntryEditScreen({
       />
       <ScreenScrollView>
         {isResumed && <Banner icon="pencil" message="Your unsaved changes were kept." />}
-        <Fields form={form} shouldFocusTitle={!entry && !isResumed} />
+        {entryType === 'bank' && <ScanButton form={form} />}
+        <VaultField
+          form={form}
+          name="title"
+          nextName={firstFieldName}
+          autoCapitalize="sentences"
+          autoFocus={!entry && !isResumed}
+        />
+        <Fields form={form} />
         {entry && <DeleteEntryButton entry={entry} onDeleted={leaveDeletedEntry} />}
       </ScreenScrollView>
       {leaveGuard.isConfirming && (

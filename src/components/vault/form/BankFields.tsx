@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/theme';
@@ -7,10 +7,15 @@ import { insertExpirySeparator } from '@/utils/vault/cardExpiry';
 
 import { ChecksumField } from './ChecksumField';
 import type { EntryFieldsProps } from './EntryFieldsProps';
-import { ScanButton } from './ScanButton';
 import { VaultField } from './VaultField';
 
-export function BankFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactNode {
+// Below this width, relative to the font scale, a PIN and its buttons do not fit beside the expiry.
+const MIN_WIDTH_FOR_COLUMNS = 350;
+
+export function BankFields({ form }: EntryFieldsProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
+
   function setExpiry(text: string): void {
     form.setValue('expiry', insertExpirySeparator(text), {
       shouldValidate: form.formState.isSubmitted,
@@ -19,20 +24,12 @@ export function BankFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactN
 
   return (
     <>
-      <ScanButton form={form} />
-      <VaultField
-        form={form}
-        name="title"
-        nextName="bankName"
-        autoCapitalize="sentences"
-        autoFocus={shouldFocusTitle}
-      />
       <VaultField form={form} name="bankName" nextName="holder" autoCapitalize="words" />
       <VaultField form={form} name="holder" nextName="cardNumber" autoCapitalize="words" />
       <View style={styles.section}>
         <SectionTitle title="Card" />
         <ChecksumField form={form} name="cardNumber" nextName="expiry" keyboardType="number-pad" />
-        <View style={styles.columns}>
+        <View style={hasColumns ? styles.columns : styles.rows}>
           <VaultField
             form={form}
             name="expiry"
@@ -40,7 +37,7 @@ export function BankFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactN
             placeholder="MM/YY"
             keyboardType="number-pad"
             onChangeText={setExpiry}
-            containerStyle={styles.expiry}
+            containerStyle={hasColumns && styles.expiry}
           />
           <VaultField
             form={form}
@@ -48,7 +45,7 @@ export function BankFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactN
             nextName="accountNumber"
             keyboardType="number-pad"
             isSecret
-            containerStyle={styles.pin}
+            containerStyle={hasColumns && styles.pin}
           />
         </View>
       </View>
@@ -78,6 +75,7 @@ export function BankFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactN
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, marginTop: SPACING.sm },
   columns: { flexDirection: 'row', gap: SPACING.md },
+  rows: { gap: SPACING.md },
   expiry: { flex: 3 },
   pin: { flex: 5 },
 });

@@ -2,5 +2,4 @@ import type { VaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
 
 export interface EntryFieldsProps {
   form: VaultEntryForm;
-  shouldFocusTitle: boolean;
 }

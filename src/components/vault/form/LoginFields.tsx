@@ -5,16 +5,9 @@ import { OtpSecretField } from './OtpSecretField';
 import { PasswordField } from './PasswordField';
 import { VaultField } from './VaultField';
 
-export function LoginFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactNode {
+export function LoginFields({ form }: EntryFieldsProps): ReactNode {
   return (
     <>
-      <VaultField
-        form={form}
-        name="title"
-        nextName="website"
-        autoCapitalize="sentences"
-        autoFocus={shouldFocusTitle}
-      />
       <VaultField form={form} name="website" nextName="username" keyboardType="url" />
       <VaultField form={form} name="username" nextName="password" keyboardType="email-address" />
       <PasswordField form={form} />

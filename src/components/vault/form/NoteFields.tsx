@@ -4,25 +4,16 @@ import { StyleSheet } from 'react-native';
 import type { EntryFieldsProps } from './EntryFieldsProps';
 import { VaultField } from './VaultField';
 
-export function NoteFields({ form, shouldFocusTitle }: EntryFieldsProps): ReactNode {
+export function NoteFields({ form }: EntryFieldsProps): ReactNode {
   return (
-    <>
-      <VaultField
-        form={form}
-        name="title"
-        nextName="notes"
-        autoCapitalize="sentences"
-        autoFocus={shouldFocusTitle}
-      />
-      <VaultField
-        form={form}
-        name="notes"
-        label="Note"
-        placeholder="Recovery codes, a safe’s combination, or anything else private"
-        multiline
-        style={styles.note}
-      />
-    </>
+    <VaultField
+      form={form}
+      name="notes"
+      label="Note"
+      placeholder="Recovery codes, a safe’s combination, or anything else private"
+      multiline
+      style={styles.note}
+    />
   );
 }
 

@@ -3,17 +3,13 @@ import { useWatch } from 'react-hook-form';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { OneTimeCodeRow } from '@/components/vault/entry/OneTimeCodeRow';
-import type { VaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
 import { parseOtpSecret } from '@/utils/vault/parseOtpSecret';
 
+import type { EntryFieldsProps } from './EntryFieldsProps';
 import { VaultField } from './VaultField';
 
-interface OtpSecretFieldProps {
-  form: VaultEntryForm;
-}
-
 /** Shows the code before the login is saved, since a site asks for one to finish its set-up. */
-export function OtpSecretField({ form }: OtpSecretFieldProps): ReactNode {
+export function OtpSecretField({ form }: EntryFieldsProps): ReactNode {
   const otpResult = parseOtpSecret(useWatch({ control: form.control, name: 'otpSecret' }));
   return (
     <>

@@ -4,15 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { PasswordGeneratorSheet } from '@/components/vault/generator/PasswordGeneratorSheet';
 import { StrengthMeter } from '@/components/vault/passphrase/StrengthMeter';
-import type { VaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
 
+import type { EntryFieldsProps } from './EntryFieldsProps';
 import { VaultField } from './VaultField';
 
-interface PasswordFieldProps {
-  form: VaultEntryForm;
-}
-
-export function PasswordField({ form }: PasswordFieldProps): ReactNode {
+export function PasswordField({ form }: EntryFieldsProps): ReactNode {
   const password = useWatch({ control: form.control, name: 'password' });
   const [initialPassword] = useState(password);
   const [isGeneratorOpen, setIsGeneratorOpen] = useState(false);

@@ -2,14 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { BankScanner } from '@/components/vault/scan/BankScanner';
-import type { VaultEntryForm } from '@/hooks/vault/useVaultEntryForm';
 import { SCAN_FIELDS, type ScanValues } from '@/utils/vault/scan/ScanCandidate';
 
-interface ScanButtonProps {
-  form: VaultEntryForm;
-}
+import type { EntryFieldsProps } from './EntryFieldsProps';
 
-export function ScanButton({ form }: ScanButtonProps): ReactNode {
+export function ScanButton({ form }: EntryFieldsProps): ReactNode {
   const [isScanning, setIsScanning] = useState(false);
 
   function fillFields(values: ScanValues): void {
