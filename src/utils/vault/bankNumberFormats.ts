@@ -24,8 +24,9 @@ export function formatIban(iban: string): string {
   return groupInFours(removeSeparators(iban).toUpperCase());
 }
 
+/** The no-break space keeps the visible digits on the line of their bullets. */
 export function maskNumber(text: string): string {
-  return `•••• ${getVisibleSuffix(text)}`;
+  return `••••\u00A0${getVisibleSuffix(text)}`;
 }
 
 export function maskCardNumber(cardNumber: string): string {

@@ -55,6 +55,12 @@ test('the card graphic names the brand', async () => {
   expect(screen.getByText('Visa')).toBeOnTheScreen();
 });
 
+test('the card graphic omits a brand that is also the bank', async () => {
+  await openEntry({ ...BANK_INPUT, bankName: 'American Express', cardNumber: '378282246310005' });
+
+  expect(screen.getAllByText('American Express')).toHaveLength(1);
+});
+
 test('a bank account without details offers to add them', async () => {
   await openEntry({ ...EMPTY_VAULT_ENTRIES.bank, title: 'Savings' });
 

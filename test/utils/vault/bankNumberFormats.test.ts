@@ -19,15 +19,15 @@ test('formats an IBAN in upper-case groups of four', () => {
 });
 
 test.each([
-  ['98765432', '•••• 5432'],
-  ['5432', '•••• 32'],
-  ['2', '•••• '],
+  ['98765432', '••••\u00A05432'],
+  ['5432', '••••\u00A032'],
+  ['2', '••••\u00A0'],
 ])('masks at least half of %s', (text, expectedText) => {
   expect(maskNumber(text)).toBe(expectedText);
 });
 
 test('a masked IBAN keeps its country and last four characters', () => {
-  expect(maskIban('GB82 WEST 1234 5698 7654 32')).toBe('GB•• •••• 5432');
+  expect(maskIban('GB82 WEST 1234 5698 7654 32')).toBe('GB•• ••••\u00A05432');
 });
 
 test('a masked sort code keeps its dashes', () => {

@@ -34,7 +34,7 @@ export function BankCardGraphic({ entry }: BankCardGraphicProps): ReactNode {
         <AppText {...TEXT_PROPS} variant="title" numberOfLines={2} style={styles.leadingText}>
           {name}
         </AppText>
-        {brand ? (
+        {brand && brand !== name ? (
           <AppText
             {...TEXT_PROPS}
             font="bold"
