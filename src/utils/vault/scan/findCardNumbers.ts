@@ -88,7 +88,8 @@ function isPlausibleCard(text: string, match: CardMatch): boolean {
   if (OTHER_LABEL_PATTERN.test(textBefore.replace(FINAL_GROUP_PATTERN, ''))) return false;
   const isTransactionRow = AMOUNT_PATTERN.test(`${textBefore}\t${getRowTextAfter(text, endIndex)}`);
   const groupBefore = FINAL_GROUP_PATTERN.exec(textBefore)?.[0];
-  if (groupBefore) return !isTransactionRow && isSeparateFromGroup(match, groupBefore);
+  const isOneCell = !/[\n\t]/.test(text.slice(startIndex, endIndex));
+  if (groupBefore) return isOneCell && !isTransactionRow && isSeparateFromGroup(match, groupBefore);
   const isGrouped = endIndex - startIndex > cardNumber.length;
   if (isTransactionRow) return isGrouped && getCardBrand(cardNumber) !== null;
   return isGrouped || textBefore === '' || getCardBrand(cardNumber) !== null;

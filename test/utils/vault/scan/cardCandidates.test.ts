@@ -29,6 +29,7 @@ describe('card number', () => {
   test.each([
     ['a wrong check digit', '4242 4242 4242 4241'],
     ['a repair that fails the checksum', '51O5 1O51 O51O 51O1'],
+    ['the end of a misread number with the next line', '4242 4242 4242 4241\n7006'],
     ['a masked number', '**** **** **** 4242'],
     ['part of a longer number', '4242 4242 4242 4242 1234'],
     ['a number of 20 digits', '4242 4242 4242 4242 4242'],
