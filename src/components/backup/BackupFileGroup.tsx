@@ -21,7 +21,7 @@ export function BackupFileGroup({ isPicking, onPickFile }: BackupFileGroupProps)
         <SettingsRow
           icon="share"
           title="Save a backup file"
-          subtitle="Works with any drive"
+          subtitle={actions.isBusy ? 'Preparing…' : 'Works with any drive'}
           onPress={actions.shareBackupFile}
         />
         <SettingsRow

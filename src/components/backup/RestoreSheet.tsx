@@ -29,7 +29,7 @@ export function RestoreSheet({ file, onClose }: RestoreSheetProps): ReactNode {
 
   function restoreIntoNewVault(): void {
     setIsConfirmingNewVault(false);
-    restoreWithVault({ scope, shouldReplaceLostKey: true });
+    if (scope !== 'withoutVault') restoreWithVault({ scope, shouldReplaceLostKey: true });
   }
 
   return (
@@ -64,7 +64,7 @@ export function RestoreSheet({ file, onClose }: RestoreSheetProps): ReactNode {
             <Button
               label="Restore without the vault"
               variant="secondary"
-              isDisabled={isRunning}
+              isBusy={isRunning && scope === 'withoutVault'}
               onPress={restoreWithoutVault}
             />
             <Button
@@ -81,7 +81,7 @@ export function RestoreSheet({ file, onClose }: RestoreSheetProps): ReactNode {
               tint="green"
               message="This backup has no vault, so the one on this phone stays as it is."
             />
-            <Button label="Restore" onPress={restoreWithoutVault} />
+            <Button label="Restore" isBusy={isRunning} onPress={restoreWithoutVault} />
           </>
         )}
       </Sheet>

@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui/showToast';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useServices } from '@/providers/ServicesContext';
 import { findOfferedBackup } from '@/utils/backup/getBackupStatus';
+import { waitForRender } from '@/utils/waitForRender';
 
 import { describeFailure, FAILURE_MESSAGES } from './backupMessages';
 import type { PassphrasePromptSheetProps } from './PassphrasePromptSheet';
@@ -38,6 +39,7 @@ export function useBackupActions(): BackupActions {
   }
 
   async function shareFile(): Promise<void> {
+    await waitForRender();
     const result = await backup.shareBackupFile();
     if (result.status === 'failed')
       showToast({ outcome: 'error', message: describeFailure(result.failure) });

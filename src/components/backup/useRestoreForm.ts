@@ -6,11 +6,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { attemptWrite } from '@/components/ui/attemptAction';
 import { showToast } from '@/components/ui/showToast';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
-import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { useServices } from '@/providers/ServicesContext';
 import { type BackupFile, restoreFormSchema } from '@/schemas/backup';
+import type { RestoreScope } from '@/schemas/backupState';
 import type { VaultRestoreOptions } from '@/services/backup/createRestoreOperations';
 import { formatCount } from '@/utils/formatCount';
+import { waitForRender } from '@/utils/waitForRender';
 
 import type { BannerFailure } from './RestoreFailureBanner';
 
@@ -21,7 +22,7 @@ interface RestoreForm {
   form: UseFormReturn<{ passphrase: string }>;
   isRunning: boolean;
   /** The scope of the running or latest attempt. */
-  scope: VaultScope;
+  scope: RestoreScope;
   failure: BannerFailure | null;
   restoreWithVault: (request: VaultRequest) => void;
   restoreWithoutVault: () => void;
@@ -43,8 +44,7 @@ export function useRestoreForm(file: BackupFile, onClose: () => void): RestoreFo
     defaultValues: { passphrase: '' },
   });
   const { isRunning, runTask } = useExclusiveTask();
-  const writeOnce = useSingleWrite();
-  const [scope, setScope] = useState<VaultScope>('everything');
+  const [scope, setScope] = useState<RestoreScope>('everything');
   const [failure, setFailure] = useState<BannerFailure | null>(null);
   const isClosedRef = useRef(false);
 
@@ -74,6 +74,14 @@ export function useRestoreForm(file: BackupFile, onClose: () => void): RestoreFo
     });
   }
 
+  async function restoreWithoutVault(): Promise<void> {
+    setScope('withoutVault');
+    setFailure(null);
+    await waitForRender();
+    if (!isClosedRef.current && attemptWrite(() => backup.restoreWithoutVault(file)))
+      reportSuccess(file.vault ? 'Backup restored without the vault' : 'Backup restored');
+  }
+
   return {
     form,
     isRunning,
@@ -84,9 +92,6 @@ export function useRestoreForm(file: BackupFile, onClose: () => void): RestoreFo
       const submitForm = form.handleSubmit(({ passphrase }) => attemptRestore(request, passphrase));
       void runTask(submitForm);
     },
-    restoreWithoutVault() {
-      if (writeOnce(() => attemptWrite(() => backup.restoreWithoutVault(file))))
-        reportSuccess(file.vault ? 'Backup restored without the vault' : 'Backup restored');
-    },
+    restoreWithoutVault: () => void runTask(restoreWithoutVault),
   };
 }

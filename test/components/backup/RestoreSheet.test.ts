@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderRestoreSheet, restoreEverything } from '@test/support/backupActions';
 import { getListTitles, PASSPHRASE } from '@test/support/backupFixtures';
-import { enterText, openTab, pressButton, runInApp } from '@test/support/userActions';
+import { enterText, flushEffects, openTab, pressButton, runInApp } from '@test/support/userActions';
 import { createUnlockedVault, getEntryTitles } from '@test/support/vaultFixtures';
 
 test('compares the counts with this phone', async () => {
@@ -35,6 +35,7 @@ test('the Lists screen follows a restore without the vault', async () => {
   await renderRestoreSheet();
 
   await pressButton('Restore without the vault');
+  await flushEffects(100);
 
   await pressButton('Back');
   await openTab('Lists');
@@ -101,6 +102,7 @@ test('a full disk keeps the sheet open for a restore without the vault', async (
   device.sqlite.store.setState({ isDiskFull: true });
 
   await pressButton('Restore without the vault');
+  await flushEffects(100);
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByText('Restore today’s backup?')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ import {
   setDriveFile,
   setPickedFile,
 } from '@test/support/backupFixtures';
-import { pressButton, pressControl, runInApp } from '@test/support/userActions';
+import { flushEffects, pressButton, pressControl, runInApp } from '@test/support/userActions';
 import { createUnlockedVault } from '@test/support/vaultFixtures';
 
 test('says that lists, birthdays and notes are not encrypted', async () => {
@@ -123,6 +123,7 @@ describe('files', () => {
     await pressButton('Set a passphrase');
 
     await submitNewPassphrase(PASSPHRASE);
+    await flushEffects(100);
 
     const { bytes } = device.fakes.fileSharing.store.getState().sharedFile;
     expect(JSON.parse(Buffer.from(bytes).toString())).toHaveProperty('vault');

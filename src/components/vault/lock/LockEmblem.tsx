@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
-// Below this height the full-size emblem pushes the Unlock button off the screen.
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 const COMPACT_SCALE = 0.6;
 
 interface LockEmblemProps {
@@ -16,8 +15,7 @@ interface LockEmblemProps {
 
 export function LockEmblem({ icon, isCompact }: LockEmblemProps): ReactNode {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const fullPadding = height < MIN_FULL_SIZE_WINDOW_HEIGHT ? 16 : 27;
+  const fullPadding = useIsShortWindow() ? 16 : 27;
   const padding = isCompact ? Math.round(fullPadding * COMPACT_SCALE) : fullPadding;
   return (
     <View style={[styles.halo, { padding, marginBottom: padding }]}>
