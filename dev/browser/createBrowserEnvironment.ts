@@ -11,9 +11,9 @@ import { chooseBrowserFile } from './chooseBrowserFile';
 import { connectBackupFakes } from './connectBackupFakes';
 import { connectBrowserEvents } from './connectBrowserEvents';
 import { getBrowserLocale } from './getBrowserLocale';
+import { prioritizeDragGesture } from './prioritizeDragGesture';
 import { createBrowserScanAdapters } from './scan/createBrowserScanAdapters';
 import { areVendorFakesEnabled } from './vendorFakes';
-import { prioritizeDragGesture } from './prioritizeDragGesture';
 import './phoneFrame.css';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {

@@ -1,12 +1,11 @@
 import { createFakeBilling, type FakeBilling } from '@test/fakes/createFakeBilling';
 
-import packageJson from '../../package.json';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeContactSource, type FakeContactSource } from './createFakeContactSource';
 import { createFakeDriveStore, type FakeDriveStore } from './createFakeDriveStore';
-import { createFakeFileSharing, type FakeFileSharing } from './createFakeFileSharing';
 import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
+import { createFakeFileSharing, type FakeFileSharing } from './createFakeFileSharing';
 import { createFakeKeyStore, type FakeKeyStore } from './createFakeKeyStore';
 import { createFakeLinkSource, type FakeLinkSource } from './createFakeLinkSource';
 import {
@@ -16,6 +15,7 @@ import {
 import { createFakeWidgetHost, type FakeWidgetHost } from './createFakeWidgetHost';
 import { createRecordingFakes, type RecordingFakes } from './createRecordingFakes';
 import { createScanFakes, type ScanFakes } from './createScanFakes';
+import packageJson from '../../package.json';
 
 /** The fakes that the browser preview and the tests share, under their names in `Adapters`. */
 export interface Fakes extends RecordingFakes, ScanFakes {

@@ -1,8 +1,8 @@
 import type { Services } from '@/services/createServices';
 
 import { addSampleBirthdays } from './addSampleBirthdays';
-import { addSampleNotes } from './addSampleNotes';
 import { addSampleLists } from './addSampleLists';
+import { addSampleNotes } from './addSampleNotes';
 import { addSampleVaultEntries } from './addSampleVaultEntries';
 import type { SampleDataSet } from './SampleDataSet';
 

@@ -12,6 +12,7 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results/screenshots',
   fullyParallel: true,
+  workers: '75%',
   projects: (['light', 'dark'] as const).flatMap((colorScheme) =>
     VIEWPORTS.map((viewport) => ({
       name: `${colorScheme}-${viewport.width}`,

@@ -22,10 +22,10 @@ import { setNativeAppearance } from './setNativeAppearance';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
 import { systemSettings } from './systemSettings';
 import { textSharing } from './textSharing';
-import { widgetHost } from './widgetHost';
 import { keyStore } from './vault/keyStore';
 import { screenProtection } from './vault/screenProtection';
 import { secureClipboard } from './vault/secureClipboard';
+import { widgetHost } from './widgetHost';
 
 /** The entry point adds the vendors' adapters. */
 export function createDeviceAdapters(): Omit<Adapters, 'adSlot' | 'billing' | 'driveStore'> {

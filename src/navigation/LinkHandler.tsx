@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useServices } from '@/providers/ServicesContext';
 import { useLinkOpener } from '@/hooks/useLinkOpener';
+import { useServices } from '@/providers/ServicesContext';
 
 /** Opens the screen of each link and notification tap. No link leads into the vault. */
 export function LinkHandler(): null {

@@ -11,14 +11,14 @@ import { createListItemService, type ListItemService } from './lists/createListI
 import { createListService, type ListService } from './lists/createListService';
 import { createMemoService, type MemoService } from './notes/createMemoService';
 import { createQuoteService, type QuoteService } from './notes/createQuoteService';
-import { createSearchService, type SearchService } from './search/createSearchService';
 import { createReminderService, type ReminderService } from './reminders/createReminderService';
+import { createSearchService, type SearchService } from './search/createSearchService';
 import {
   createPreferenceService,
   type PreferenceService,
 } from './settings/createPreferenceService';
-import { type ClipboardService, createClipboardService } from './vault/createClipboardService';
 import { createUpgradeService, type UpgradeService } from './upgrade/createUpgradeService';
+import { type ClipboardService, createClipboardService } from './vault/createClipboardService';
 import {
   createPasswordImportService,
   type PasswordImportService,

@@ -33,3 +33,9 @@ export async function submitText(label: string, text: string) {
   await enterText(label, text);
   await runInApp(() => void fireEvent(screen.getByLabelText(label), 'submitEditing'));
 }
+
+/** Presses the backdrop of the top sheet or dialog, after it has finished opening. */
+export async function pressBackdrop() {
+  await flushEffects(300);
+  await pressButton('Close');
+}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { attemptDeviceAction } from '@/components/ui/attemptAction';
+import { attemptOpenSettings } from '@/components/ui/attemptAction';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/providers/ServicesContext';
@@ -16,7 +16,7 @@ export function ExactAlarmLink(): ReactNode {
   const openSettings = (): void => {
     // Existing alarms stay inexact until they are scheduled again.
     reminders.invalidateSchedule();
-    attemptDeviceAction(openExactAlarmSettings, 'Couldn’t open settings.');
+    attemptOpenSettings(openExactAlarmSettings);
   };
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { attemptDeviceAction } from '@/components/ui/attemptAction';
+import { attemptOpenSettings } from '@/components/ui/attemptAction';
 import { Banner } from '@/components/ui/Banner';
 import { useStoreState } from '@/hooks/useStoreState';
 import { useServices } from '@/providers/ServicesContext';
@@ -12,8 +12,7 @@ export function ReminderStatusBanner(): ReactNode {
     reminders.store,
     (state) => state,
   );
-  const openSettings = (): void =>
-    attemptDeviceAction(adapters.systemSettings.openAppSettings, 'Couldn’t open settings.');
+  const openSettings = (): void => attemptOpenSettings(adapters.systemSettings.openAppSettings);
 
   if (hasSyncFailed) {
     return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { attemptDeviceAction } from '@/components/ui/attemptAction';
+import { attemptOpenSettings } from '@/components/ui/attemptAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconIllustration } from '@/components/ui/IconIllustration';
 import type { CameraStatus } from '@/hooks/scan/useCameraStatus';
@@ -35,7 +35,7 @@ export function CameraUnavailableView({ status, onRetry }: CameraUnavailableView
   const { title, message, actionLabel } = CONTENT[status];
 
   function openSettings(): void {
-    attemptDeviceAction(systemSettings.openAppSettings, 'Couldn’t open settings.');
+    attemptOpenSettings(systemSettings.openAppSettings);
   }
 
   // The scanner is black in both colour schemes.

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { attemptDeviceAction } from '@/components/ui/attemptAction';
+import { attemptDeviceAction, attemptOpenSettings } from '@/components/ui/attemptAction';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { showToast } from '@/components/ui/showToast';
@@ -18,7 +18,7 @@ export function NotificationGroup(): ReactNode {
   const permission = useStoreState(reminders.store, (state) => state.permission);
 
   function openSettings(): void {
-    attemptDeviceAction(adapters.systemSettings.openAppSettings, 'Couldn’t open settings.');
+    attemptOpenSettings(adapters.systemSettings.openAppSettings);
   }
 
   async function sendTestNotification(): Promise<void> {

@@ -67,7 +67,8 @@ function OverlayBackdrop({ onDismiss, isBackdropClear, style, children }: Overla
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={() => onDismiss()}
+          // The second tap of a double tap arrives while the overlay is still opening.
+          onPress={() => progress.get() === 1 && onDismiss()}
           style={StyleSheet.absoluteFill}
         />
         {children}

@@ -51,3 +51,8 @@ export function attemptDeviceAction(
 ): void {
   runAction().catch(() => showToast({ outcome: 'error', message: failureMessage }));
 }
+
+/** As `attemptDeviceAction`, for a method of `SystemSettings`. */
+export function attemptOpenSettings(openSettings: () => Promise<void>): void {
+  attemptDeviceAction(openSettings, 'Couldn’t open settings.');
+}

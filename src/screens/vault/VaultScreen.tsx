@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardAvoidingBody } from '@/components/ui/KeyboardAvoidingBody';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
@@ -37,7 +38,9 @@ export function VaultScreen(): ReactNode {
           <SearchField label="Search the vault" query={query} onChangeQuery={setQuery} />
         )}
       </ScreenHeader>
-      <EntryList query={deferredQuery} onAddEntry={openMenu} />
+      <KeyboardAvoidingBody>
+        <EntryList query={deferredQuery} onAddEntry={openMenu} />
+      </KeyboardAvoidingBody>
       {isMenuOpen && <AddEntrySheet onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

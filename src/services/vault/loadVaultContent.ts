@@ -24,10 +24,11 @@ function decryptRows(
 ): Omit<VaultContent, 'backupKey'> {
   const entries: VaultEntry[] = [];
   const unreadableIds: string[] = [];
-  for (const row of database.select().from(vaultEntriesTable).all()) {
-    const entry = dataCipher.decryptJson<VaultEntry>(row, row.id);
+  // values() returns the columns in table order, without the cost of Drizzle's row mapping.
+  for (const [id, iv, cipher] of database.select().from(vaultEntriesTable).values()) {
+    const entry = dataCipher.decryptJson<VaultEntry>({ iv, cipher }, id);
     if (entry) entries.push(entry);
-    else unreadableIds.push(row.id);
+    else unreadableIds.push(id);
   }
   return { entries, unreadableIds };
 }

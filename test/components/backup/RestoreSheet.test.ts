@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { renderRestoreSheet, restoreEverything } from '@test/support/backupActions';
 import { getListTitles, PASSPHRASE } from '@test/support/backupFixtures';
-import { enterText, flushEffects, openTab, pressButton, runInApp } from '@test/support/userActions';
+import {
+  enterText,
+  flushEffects,
+  openTab,
+  pressBackdrop,
+  pressButton,
+  runInApp,
+} from '@test/support/userActions';
 import { createUnlockedVault, getEntryTitles } from '@test/support/vaultFixtures';
 
 test('compares the counts with this phone', async () => {
@@ -81,7 +88,7 @@ test('closing the sheet during the unlock prompt restores nothing', async () => 
   await renderRestoreSheet(services);
   await restoreEverything(PASSPHRASE);
 
-  await pressButton('Close');
+  await pressBackdrop();
   await runInApp(() => promptStore.getState().openPrompt.respond(true));
 
   expect(getListTitles(services)).toEqual([]);

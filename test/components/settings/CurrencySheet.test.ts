@@ -4,6 +4,7 @@ import { TEST_LOCALE } from '@test/support/createTestDevice';
 import { renderSettings } from '@test/support/renderSettings';
 import {
   enterText,
+  pressBackdrop,
   pressButton,
   pressControl,
   runInApp,
@@ -84,7 +85,7 @@ test('asks before it discards a typed symbol', async () => {
   await renderCurrencySheet();
   await enterText('Another symbol', 'Rp');
 
-  await pressButton('Close');
+  await pressBackdrop();
 
   expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });

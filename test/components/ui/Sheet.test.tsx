@@ -6,7 +6,7 @@ import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { renderComponent } from '@test/support/renderComponent';
-import { pressButton, runInApp } from '@test/support/userActions';
+import { pressBackdrop, pressButton, runInApp } from '@test/support/userActions';
 
 async function renderSheet({ hasUnsavedChanges = false } = {}) {
   const onClose = jest.fn();
@@ -45,9 +45,17 @@ function openKeyboard({ viewportHeight, inputTop, inputHeight }) {
 test('a tap on the backdrop closes the sheet', async () => {
   const { onClose } = await renderSheet();
 
-  await pressButton('Close');
+  await pressBackdrop();
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a tap on the backdrop while the sheet is opening does not close it', async () => {
+  const { onClose } = await renderSheet();
+
+  await pressButton('Close');
+
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 test('Android back closes the sheet', async () => {
@@ -73,14 +81,14 @@ test.each([
 test('a sheet with unsaved changes stays open after a tap on the backdrop', async () => {
   const { onClose } = await renderSheet({ hasUnsavedChanges: true });
 
-  await pressButton('Close');
+  await pressBackdrop();
 
   expect(onClose).not.toHaveBeenCalled();
 });
 
 test('Discard closes a sheet with unsaved changes', async () => {
   const { onClose } = await renderSheet({ hasUnsavedChanges: true });
-  await pressButton('Close');
+  await pressBackdrop();
 
   await pressButton('Discard');
 
@@ -89,7 +97,7 @@ test('Discard closes a sheet with unsaved changes', async () => {
 
 test('Android back returns from the discard dialog to the sheet', async () => {
   const { fakes } = await renderSheet({ hasUnsavedChanges: true });
-  await pressButton('Close');
+  await pressBackdrop();
 
   await runInApp(fakes.backButton.pressButton);
 

@@ -5,6 +5,7 @@ import { getRowNames, renderList } from '@test/support/renderList';
 import {
   enterText,
   flushEffects,
+  pressBackdrop,
   pressButton,
   pressControl,
   runInApp,
@@ -87,7 +88,7 @@ test('closing a changed item asks first', async () => {
   await openMilk();
   await pressControl('radio', 'This evening');
 
-  await pressButton('Close');
+  await pressBackdrop();
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { attemptDeviceAction } from '@/components/ui/attemptAction';
+import { attemptDeviceAction, attemptOpenSettings } from '@/components/ui/attemptAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconIllustration } from '@/components/ui/IconIllustration';
 import type { ContactAccessStatus } from '@/hooks/birthdays/useContactLookup';
@@ -23,8 +23,7 @@ export function ContactAccessView({
   const { systemSettings } = useServices().adapters;
   const requestAccess = (): void =>
     attemptDeviceAction(onRequestAccess, 'Couldn’t ask for access. Try again.');
-  const openSettings = (): void =>
-    attemptDeviceAction(systemSettings.openAppSettings, 'Couldn’t open settings.');
+  const openSettings = (): void => attemptOpenSettings(systemSettings.openAppSettings);
 
   switch (status) {
     case 'checking':
