@@ -1,4 +1,3 @@
-
 import { insertRows } from '@/database/insertRows';
 import { memosTable, quotesTable } from '@/database/tables/notes';
 import { memoSchema, quoteSchema } from '@/schemas/notes';
