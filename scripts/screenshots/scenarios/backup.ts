@@ -82,7 +82,7 @@ export const scenarios: Scenario[] = [
       await pressButton('Back up now');
       await captureScreen('backup-drive-full');
       await selectPanelOption('Drive condition', 'offline');
-      await pressButton('Try again');
+      await pressButton('Retry');
       await selectPanelOption('Drive condition', 'accessLost');
       await captureScreen('backup-offline');
       await restartApp(context, '2027-01-28');
@@ -92,7 +92,12 @@ export const scenarios: Scenario[] = [
       await openBackupScreen(context);
       await selectPanelOption('Directory picker', 'phoneStorage');
       await pressButton('Choose another folder');
+      await context.page
+        .getByText('On this phone only', { exact: true })
+        .last()
+        .scrollIntoViewIfNeeded();
       await captureScreen('backup-on-phone-only');
+      await context.page.getByText(/^Copy saved/).waitFor({ state: 'hidden' });
       await pressButton('Back');
       await selectPanelOption('Drive condition', 'offline');
       await pressButton(/^Backup and restore/);
@@ -131,7 +136,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('restore-key-lost');
       await pressButton('Start a new vault');
       await captureScreen('restore-new-vault');
-      await pressButton('Start it and restore');
+      await pressButton('Replace vault and restore');
       await page.getByText('Restored today').waitFor();
       await captureScreen('restore-done');
       await pressButton('Undo');

@@ -92,7 +92,7 @@ export const scenarios: Scenario[] = [
       await selectPanelOption('Reading contacts', 'failure');
       await captureScreen('contacts-failed');
       await selectPanelOption('Reading contacts', 'success');
-      await pressButton('Try again');
+      await pressButton('Retry');
       await captureScreen('contacts-limited');
       await pressPanelButton('No contacts');
       await pressButton('Share more contacts');

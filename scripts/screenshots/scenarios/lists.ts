@@ -4,7 +4,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'lists first use',
     dataSet: null,
-    async runSteps({ captureScreen, enterText, pressButton, pressControl, submitText }) {
+    async runSteps({
+      captureScreen,
+      enterText,
+      getControl,
+      pressButton,
+      pressControl,
+      submitText,
+    }) {
       await captureScreen('lists-empty');
       await pressButton('Create a list');
       await captureScreen('lists-new');
@@ -16,6 +23,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('lists-detail-empty');
       await enterText('New item', '- Milk x2 3.49\n- Bread\n- Apples x1.5 0.99');
       await captureScreen('lists-pasted');
+      await getControl('button', 'Undo').waitFor({ state: 'hidden' });
       await enterText('New item', 'Nappies size 4');
       await pressControl('checkbox', 'Keep in name');
       await captureScreen('lists-number-kept');
@@ -142,7 +150,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'lists long values',
     dataSet: 'extreme',
-    async runSteps({ captureScreen, pressButton }) {
+    async runSteps({ captureScreen, page, pressButton }) {
       await captureScreen('lists-home-long');
       await pressButton(/^Everything/);
       await captureScreen('lists-detail-long');
@@ -150,6 +158,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('lists-item-edit-long');
       await pressButton('Save');
       await pressButton(/^Edit Petrol/);
+      await page.getByText('This reminder is overdue.').scrollIntoViewIfNeeded();
       await captureScreen('lists-item-overdue');
       await pressButton('Save');
       await pressButton('Back');

@@ -49,7 +49,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('notes-memo-edit');
       await togglePanelCheckbox('Disk full');
       await enterText('Title', 'Long weekend in Lyon');
-      await getControl('button', 'Try again').waitFor();
+      await getControl('button', 'Retry').waitFor();
       await captureScreen('notes-memo-not-saved');
       await togglePanelCheckbox('Disk full');
       await pressButton('Done');

@@ -54,7 +54,7 @@ export const scenarios: Scenario[] = [
       await pressButton(SCAN_BUTTON_NAME);
       await captureScreen('scan-camera-failed');
       await selectPanelOption('Camera failure', 'capture');
-      await pressButton('Try again');
+      await pressButton('Retry');
       await pressButton('Take photo');
       await captureScreen('scan-capture-failed');
       await selectPanelOption('Camera failure', 'none');

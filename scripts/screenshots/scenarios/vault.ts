@@ -35,8 +35,9 @@ export const scenarios: Scenario[] = [
       await captureScreen('vault-note');
       await pressButton('Back');
       await pressButton('Everyday account');
-      await pressButton('Copy Card number');
       await captureScreen('vault-bank');
+      await pressButton('Copy Card number');
+      await captureScreen('vault-bank-copied');
       await pressButton('Delete bank account');
       await captureScreen('vault-delete');
       await pressButton('Delete');
@@ -86,6 +87,7 @@ export const scenarios: Scenario[] = [
       await pressButton('Save');
       await pressPanelButton('Go to background');
       await pressPanelButton('Resume');
+      await page.getByText(/^Paste the whole/).scrollIntoViewIfNeeded();
       await captureScreen('vault-login-edit-errors');
       await page.reload();
       await openTab('Vault');

@@ -61,7 +61,7 @@ export const scenarios: Scenario[] = [
       await pressPanelButton('Corrupt the vault’s rows');
       await pressButton('Unlock');
       await captureScreen('vault-lock-damaged');
-      await pressButton('Remove damaged entries');
+      await pressButton('Remove 1 damaged entry');
       await captureScreen('vault-lock-damaged-remove');
       await pressButton('Cancel');
       await pressButton('Lock vault');

@@ -58,7 +58,7 @@ export function BackupStatusCard(): ReactNode {
           isWarning: true,
           isStacked: true,
           title: 'On this phone only',
-          message: 'The folder you chose is lost with the phone. Keep a file somewhere else.',
+          message: 'If you lose this phone, you lose this folder too. Save a file somewhere else.',
           action: { label: 'Save a backup file', onPress: actions.shareBackupFile },
         };
       case 'failed':

@@ -55,7 +55,7 @@ export function DriveBackupList({
           action={
             result.failure === 'accessLost'
               ? { label: 'Reconnect', onPress: onReconnect }
-              : { label: 'Try again', onPress: retryListing }
+              : { label: 'Retry', onPress: retryListing }
           }
         />
       )}

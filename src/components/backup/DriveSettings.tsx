@@ -31,7 +31,7 @@ export function DriveSettings({ onChangeDirectory }: DriveSettingsProps): ReactN
         <SettingsRow
           icon="folder-open"
           title="Choose another folder"
-          subtitle={`Keeps the ${RETAINED_BACKUP_COUNT} newest backups`}
+          subtitle={`The folder holds your ${RETAINED_BACKUP_COUNT} newest backups`}
           onPress={onChangeDirectory}
         />
         <SettingsRow icon="unlink" title="Disconnect drive" onPress={() => setIsConfirming(true)} />

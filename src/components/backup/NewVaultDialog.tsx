@@ -21,7 +21,7 @@ export function NewVaultDialog(props: NewVaultDialogProps): ReactNode {
     <ConfirmDialog
       title="Start a new vault?"
       message={message}
-      confirmLabel="Start it and restore"
+      confirmLabel="Replace vault and restore"
       isDestructive
       {...props}
     />

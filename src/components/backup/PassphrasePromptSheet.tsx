@@ -18,8 +18,8 @@ export function PassphrasePromptSheet({
   return (
     <Sheet title="Include your vault?" onClose={onClose}>
       <AppText color="textSecondary">
-        Your vault only enters a backup encrypted with a recovery passphrase. Without one, its
-        entries are lost with this phone.
+        To back up your vault, set a recovery passphrase. Without one, losing this phone means
+        losing its entries.
       </AppText>
       <Button label="Set a passphrase" icon="key" onPress={onSetPassphrase} />
       <Button label="Back up without the vault" variant="secondary" onPress={onOmitVault} />

@@ -31,7 +31,7 @@ function describeUndo(scope: RestoreScope, canRevertVault: boolean): string {
       : 'Your lists, birthdays, notes and settings go back to how they were. Every change since is discarded.';
   if (scope === 'withoutVault') return `${dataText}\n\nYour vault stays as it is.`;
   return canRevertVault
-    ? `${dataText}\n\nYour vault goes back, discarding any entries, edits or passphrase added since.`
+    ? `${dataText}\n\nYour vault goes back too. Later entries, edits and passphrase changes are lost.`
     : `${dataText}\n\nYour vault can’t go back, because its key has changed since.`;
 }
 

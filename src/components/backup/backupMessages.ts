@@ -39,7 +39,7 @@ export const PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   tooLarge: 'It’s over 100 MB, which is more than a backup can be.',
   notBackup: 'It isn’t a Tuckbox backup. Look for a .json file whose name starts with “tuckbox”.',
   notUtf8: 'It isn’t a Tuckbox backup, or it was saved again in an encoding other than UTF-8.',
-  truncated: 'It’s incomplete or damaged. It may be partly downloaded, or an edit broke its JSON.',
+  truncated: 'It’s incomplete or damaged. Download it again, or choose another backup.',
   newerVersion: 'It was made by a newer version of Tuckbox. Update the app to restore it.',
   invalidContent: 'It’s damaged: some of its data is missing or invalid.',
   brokenReferences: 'It’s damaged: it has items or gift ideas whose list or person is missing.',
@@ -53,7 +53,9 @@ export function describeFailure(failure: BackupFailure): string {
 
 export function describeRefusal({ problem, fieldPath }: InvalidBackup): string {
   const message = `Can’t restore that file. ${PROBLEM_MESSAGES[problem]}`;
-  return fieldPath ? `${message} Check “${fieldPath}”.` : message;
+  return fieldPath
+    ? `${message} The first fault is in “${fieldPath}”. Choose another backup.`
+    : message;
 }
 
 export function describeVault({ vaultId }: BackupSummary): string {

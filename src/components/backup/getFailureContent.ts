@@ -15,6 +15,6 @@ export function getFailureContent(failure: BackupFailure, actions: BackupActions
     action:
       failure === 'accessLost'
         ? { label: 'Reconnect', onPress: actions.connectDrive }
-        : { label: 'Try again', onPress: actions.startBackup },
+        : { label: 'Retry', onPress: actions.startBackup },
   };
 }

@@ -56,7 +56,7 @@ export function PersonEditor({ person, onDeleted }: PersonEditorProps): ReactNod
   return (
     <Screen>
       <ScreenHeader
-        title={person?.name ?? 'New person'}
+        title={person?.name ?? 'New birthday'}
         onBack={navigation.goBack}
         actions={<Button label="Save" isCompact onPress={submitForm} />}
       />

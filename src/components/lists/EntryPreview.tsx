@@ -76,7 +76,8 @@ function ItemPreview({ item }: ItemPreviewProps): ReactNode {
         {unitPrice !== null && (
           <>
             {' · '}
-            {quantity !== 1 && `${formatNumber(quantity)} × ${formatUnitPrice(unitPrice)} = `}
+            {quantity !== 1 &&
+              `${formatNumber(quantity)}\u00A0×\u00A0${formatUnitPrice(unitPrice)} = `}
             <AppText variant="caption" font="semibold" color="accent">
               {formatCents(calculateLineTotalCents(quantity, unitPrice))}
             </AppText>

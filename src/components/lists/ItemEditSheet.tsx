@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/showToast';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useItemForm } from '@/hooks/lists/useItemForm';
 import { useSingleWrite } from '@/hooks/useSingleWrite';
@@ -29,7 +28,7 @@ export function ItemEditSheet({ list, item, onClose }: ItemEditSheetProps): Reac
   const { listItems, reminders } = useServices();
   const form = useItemForm(item);
   const reminderAt = useWatch({ control: form.control, name: 'reminderAt' });
-  const { isDirty, errors } = form.formState;
+  const { isDirty, errors, submitCount } = form.formState;
   const writeOnce = useSingleWrite();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isShopping = list.kind === 'shopping';
@@ -41,11 +40,7 @@ export function ItemEditSheet({ list, item, onClose }: ItemEditSheetProps): Reac
     if (hasNewReminder) void reminders.requestPermission();
   }
 
-  const submitForm = form.handleSubmit(saveItem, (fieldErrors) => {
-    // Focus scrolls an invalid text field into view, but the reminder chips cannot take focus.
-    if (fieldErrors.reminderAt)
-      showToast({ outcome: 'error', message: 'Pick a future time for the reminder.' });
-  });
+  const submitForm = form.handleSubmit(saveItem);
 
   function deleteItem(): void {
     const message = `Deleted “${item.name}”`;
@@ -60,7 +55,9 @@ export function ItemEditSheet({ list, item, onClose }: ItemEditSheetProps): Reac
   return (
     <>
       <Sheet
-        title="Edit item"
+        title={isShopping ? 'Edit item' : 'Edit task'}
+        // Focus scrolls an invalid text field into view, but the reminder chips cannot take focus.
+        scrollToEndKey={errors.reminderAt && submitCount}
         headerAction={
           <IconButton
             icon="trash-outline"

@@ -121,11 +121,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   input: {
     flex: 1,
-    maxHeight: 112,
+    minHeight: MIN_TOUCH_SIZE - 2 * SPACING.sm,
+    maxHeight: 96,
+    // Padding scrolls away with long text, so part of the inset is a margin.
+    marginVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     // iOS ignores paddingVertical on a multiline input.
-    paddingTop: 13,
-    paddingBottom: 13,
+    paddingTop: 5,
+    paddingBottom: 5,
     color: colors.textOnHeaderField,
   },
   feedback: {

@@ -31,7 +31,7 @@ export function MemoBanners({
           tint="red"
           icon="alert-circle"
           message="Couldn’t save this memo. Free up some storage."
-          action={{ label: 'Try again', onPress: onRetrySave }}
+          action={{ label: 'Retry', onPress: onRetrySave }}
         />
       )}
       {limit && (

@@ -15,13 +15,13 @@ const CONTENT = {
   },
   blocked: {
     title: 'Camera access is off',
-    message: 'Turn it on in your phone’s settings. The photo is not kept.',
+    message: 'Turn it on in your phone’s settings, or choose a photo instead.',
     actionLabel: 'Open settings',
   },
   failed: {
     title: 'Camera didn’t start',
     message: 'Another app may be using it. Close that app, then try again.',
-    actionLabel: 'Try again',
+    actionLabel: 'Retry',
   },
 };
 
@@ -43,7 +43,7 @@ export function CameraUnavailableView({ status, onRetry }: CameraUnavailableView
     <ThemeProvider appearance="dark">
       <EmptyState
         illustration={
-          <IconIllustration icon="camera" tint={status === 'failed' ? 'amber' : 'green'} />
+          <IconIllustration icon="camera" tint={status === 'requestable' ? 'green' : 'amber'} />
         }
         title={title}
         message={message}

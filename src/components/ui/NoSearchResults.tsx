@@ -12,7 +12,7 @@ export function NoSearchResults({ query }: NoSearchResultsProps): ReactNode {
     <EmptyState
       illustration={<IconIllustration icon="search" />}
       title="No matches"
-      message={`Nothing here has “${query.trim()}” in it. Try fewer or shorter words.`}
+      message={`Nothing here has “${query.trim()}” in it. Check the spelling, or try other words.`}
     />
   );
 }

@@ -35,7 +35,7 @@ export function ScreenHeader({ title, onBack, actions, children }: ScreenHeaderP
               variant={onBack ? 'title' : 'display'}
               color="textOnHeader"
               maxFontSizeMultiplier={onBack ? MAX_NESTED_TITLE_SCALE : 1}
-              numberOfLines={1}
+              numberOfLines={onBack ? 2 : 1}
             >
               {title}
             </AppText>

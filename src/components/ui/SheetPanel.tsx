@@ -21,6 +21,8 @@ export interface SheetPanelProps {
   headerAction?: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** The content scrolls to its end each time this changes to a number. */
+  scrollToEndKey?: number;
   onClose: () => void;
   children: ReactNode;
 }
@@ -31,6 +33,7 @@ export function SheetPanel({
   subtitle,
   headerAction,
   footer,
+  scrollToEndKey,
   onClose,
   children,
 }: SheetPanelProps): ReactNode {
@@ -77,7 +80,9 @@ export function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
+      <SheetScrollView scrollToEndKey={scrollToEndKey} contentStyle={styles.content}>
+        {children}
+      </SheetScrollView>
       {footer ? <View style={styles.content}>{footer}</View> : null}
     </Animated.View>
   );

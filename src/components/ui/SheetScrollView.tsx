@@ -6,14 +6,23 @@ import { SPACING } from '@/constants/theme';
 
 interface SheetScrollViewProps {
   contentStyle: StyleProp<ViewStyle>;
+  scrollToEndKey?: number;
   children: ReactNode;
 }
 
 /** The body of a sheet. The keyboard shrinks it, so it then scrolls the focused field into view. */
-export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps): ReactNode {
+export function SheetScrollView({
+  contentStyle,
+  scrollToEndKey,
+  children,
+}: SheetScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeightRef = useRef(0);
+
+  useEffect(() => {
+    if (scrollToEndKey !== undefined) scrollViewRef.current?.scrollToEnd();
+  }, [scrollToEndKey]);
 
   useEffect(() => {
     function scrollToInput(_left: number, top: number, _width: number, height: number): void {

@@ -99,6 +99,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: CONTROL_HEIGHT,
     marginHorizontal: SPACING.lg,
     paddingLeft: SPACING.lg,
+    // In the dark theme, only the outline separates a toast from the cards behind it.
+    borderWidth: 1,
+    borderColor: colors.border,
     borderLeftWidth: 5,
     borderRadius: RADIUS.card,
     borderLeftColor: colors.accent,

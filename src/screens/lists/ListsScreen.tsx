@@ -31,6 +31,7 @@ export function ListsScreen(): ReactNode {
   const currentDateTime = useCurrentDateTime();
   const allLists = useStoreState(lists.store, (state) => state);
   const [isCreating, setIsCreating] = useState(false);
+  const [hasHeaderContent, setHasHeaderContent] = useState(false);
   const activeLists = allLists.filter((list) => !list.isTemplate);
   const templates = allLists.filter((list) => list.isTemplate);
   const hasLists = activeLists.length > 0;
@@ -61,19 +62,24 @@ export function ListsScreen(): ReactNode {
       <ScreenList
         data={activeLists}
         renderItem={({ item }) => <ListCard list={item} currentDateTime={currentDateTime} />}
-        contentContainerStyle={[styles.content, allLists.length === 0 && styles.emptyContent]}
-        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={[
+          styles.content,
+          !hasLists && !hasHeaderContent && styles.emptyContent,
+        ]}
         ListHeaderComponent={
-          <>
+          <View
+            onLayout={({ nativeEvent }) => setHasHeaderContent(nativeEvent.layout.height > 0)}
+            style={styles.content}
+          >
             <BackupAlert />
             {hasLists ? <SectionTitle title="Your lists" /> : templateCarousel}
-          </>
+          </View>
         }
         ListFooterComponent={hasLists ? templateCarousel : null}
         ListEmptyComponent={
-          <View style={styles.emptyState}>
+          <View style={[styles.emptyState, !hasHeaderContent && styles.fullEmptyState]}>
             <EmptyState
-              illustration={templates.length === 0 && <ListsIllustration />}
+              illustration={!hasHeaderContent && <ListsIllustration />}
               title="No lists yet"
               message={`Type “${formatExampleLine(formatters)}” and watch the total add up as you shop.`}
               action={{ label: 'Create a list', icon: 'add', onPress: () => setIsCreating(true) }}
@@ -104,8 +110,7 @@ export function ListsScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
   emptyContent: { paddingTop: SPACING.sm },
-  // zIndex keeps the header touchable where the empty state's padding overlaps it.
-  header: { gap: SPACING.md, zIndex: 1 },
+  emptyState: { flexGrow: 1 },
   // Cancels the list's gap and the empty state's padding, so both actions fit above the ad.
-  emptyState: { flexGrow: 1, marginVertical: -(SPACING.md + SPACING.xxl) },
+  fullEmptyState: { marginVertical: -(SPACING.md + SPACING.xxl) },
 });

@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useUpcomingRequests } from '@/hooks/settings/useUpcomingRequests';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/ServicesContext';
 import { groupRequestsByDate } from '@/utils/settings/groupRequestsByDate';
@@ -22,6 +23,7 @@ export function UpcomingRemindersScreen({
 }: ScreenProps<'UpcomingReminders'>): ReactNode {
   const { maxPendingCount } = useServices().adapters.notificationScheduler;
   const upcomingRequests = useUpcomingRequests();
+  const isShortWindow = useIsShortWindow();
   const currentDate = useCurrentDate();
   const { formatRelativeDate } = useFormatters();
   const groups = useMemo(
@@ -55,7 +57,7 @@ export function UpcomingRemindersScreen({
         }
         emptyState={
           <EmptyState
-            illustration={<IconIllustration icon="notifications" />}
+            illustration={!isShortWindow && <IconIllustration icon="notifications" />}
             title="No reminders coming up"
             message="Reminders you set on list items and birthdays appear here."
             action={{

@@ -1,5 +1,6 @@
 import type { List, ListItem } from '@/schemas/lists';
 import type { Formatters } from '@/utils/createFormatters';
+import { formatInteger } from '@/utils/formatCount';
 
 import { calculateProgress } from './calculateProgress';
 import { calculateTotals } from './calculateTotals';
@@ -16,7 +17,9 @@ interface ListSummary {
 export function formatProgress(items: ListItem[]): string {
   if (items.length === 0) return 'No items yet';
   const uncheckedCount = items.length - calculateProgress(items).checkedCount;
-  return uncheckedCount === 0 ? 'All done' : `${uncheckedCount} of ${items.length} left`;
+  return uncheckedCount === 0
+    ? 'All done'
+    : `${formatInteger(uncheckedCount)} of ${formatInteger(items.length)} left`;
 }
 
 function formatNextReminder(

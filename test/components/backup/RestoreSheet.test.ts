@@ -75,7 +75,7 @@ test('a vault whose keys are lost is replaced after confirmation', async () => {
   await restoreEverything(PASSPHRASE);
   await pressButton('Start a new vault');
 
-  await pressButton('Start it and restore');
+  await pressButton('Replace vault and restore');
 
   expect(getEntryTitles(services.vault)).toEqual(['Mail']);
 });

@@ -130,7 +130,7 @@ describe('with a blocked permission', () => {
 describe('camera', () => {
   test.each([
     ['a denied request', { requestResult: 'requestable' }, 'Allow camera'],
-    ['a failed start', { failure: 'start' }, 'Try again'],
+    ['a failed start', { failure: 'start' }, 'Retry'],
   ] as const)('starts on a retry after %s', async (_, cameraState, buttonName) => {
     const { camera } = await openBankForm();
     camera.store.setState(cameraState);

@@ -96,7 +96,7 @@ describe('the lookup', () => {
     const { contactStore } = await openImportScreen({ readOutcome: 'failure' });
     contactStore.setState({ readOutcome: 'success' });
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(screen.getByText('3 birthdays found')).toBeOnTheScreen();
   });

@@ -174,7 +174,7 @@ describe('with a full disk', () => {
     const { device, memos } = await editWithFullDisk();
     device.sqlite.store.setState({ isDiskFull: false });
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(memos.store.getState()).toMatchObject([{ body: 'Less cumin' }]);
   });

@@ -58,7 +58,7 @@ export function ContactAccessView({
           illustration={<IconIllustration icon="alert" tint="amber" />}
           title="Couldn’t read contacts"
           message="Your phone didn’t return its contacts, so nothing was imported."
-          action={{ label: 'Try again', onPress: onRetry }}
+          action={{ label: 'Retry', onPress: onRetry }}
         />
       );
   }

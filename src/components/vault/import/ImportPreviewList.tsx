@@ -90,6 +90,6 @@ export function ImportPreviewList({ preview }: ImportPreviewListProps): ReactNod
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
   count: { flexGrow: 1 },
 });

@@ -8,8 +8,10 @@ import { HealthCard } from '@/components/vault/health/HealthCard';
 import { UnreadableEntriesBanner } from '@/components/vault/lock/UnreadableEntriesBanner';
 import { PassphraseReminder } from '@/components/vault/passphrase/PassphraseReminder';
 import { VAULT_ENTRY_TYPE_DETAILS, VAULT_ENTRY_TYPES } from '@/constants/vaultEntryTypes';
+import { useStoreState } from '@/hooks/useStoreState';
 import { useSortedEntries } from '@/hooks/vault/useSortedEntries';
 import { useVaultHealth } from '@/hooks/vault/useVaultHealth';
+import { useServices } from '@/providers/ServicesContext';
 import type { VaultEntry, VaultEntryType } from '@/schemas/vault';
 import { filterVaultEntries } from '@/utils/vault/filterVaultEntries';
 
@@ -43,6 +45,10 @@ function groupByType(entries: VaultEntry[]): EntryGroup[] {
 export const EntryList = memo(function EntryList({ query, onAddEntry }: EntryListProps): ReactNode {
   const navigation = useNavigation();
   const entries = useSortedEntries();
+  const hasUnreadableEntries = useStoreState(
+    useServices().vault.store,
+    (state) => state.unreadableIds.length > 0,
+  );
   const health = useVaultHealth(entries);
   const [selectedType, setSelectedType] = useState<VaultEntryType | null>(null);
   const groups = useMemo(() => groupByType(filterVaultEntries(entries, query)), [entries, query]);
@@ -76,8 +82,8 @@ export const EntryList = memo(function EntryList({ query, onAddEntry }: EntryLis
           <NoSearchResults query={query} />
         ) : (
           <EmptyState
-            illustration={<VaultIllustration />}
-            title="Your vault is empty"
+            illustration={!hasUnreadableEntries && <VaultIllustration />}
+            title={hasUnreadableEntries ? 'No readable entries' : 'Your vault is empty'}
             message="Logins, bank details and notes, encrypted on this phone."
             action={{ label: 'Add an entry', icon: 'add', onPress: onAddEntry }}
             secondaryAction={{

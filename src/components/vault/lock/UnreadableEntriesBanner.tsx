@@ -17,7 +17,7 @@ export function UnreadableEntriesBanner(): ReactNode {
     <>
       <Banner
         message={`${countText} couldn’t be opened. Nothing was deleted. Restoring your vault from a backup may repair this.`}
-        action={{ label: 'Remove damaged entries', onPress: () => setIsConfirming(true) }}
+        action={{ label: `Remove ${countText}`, onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (
         <ConfirmDialog

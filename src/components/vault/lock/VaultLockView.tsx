@@ -99,7 +99,13 @@ export function VaultLockView({ hasBackButton }: VaultLockViewProps): ReactNode 
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
-  content: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.xl, paddingTop: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    padding: SPACING.xl,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xxxl,
+  },
   backButton: { alignSelf: 'flex-start' },
   summary: {
     flexGrow: 1,
