@@ -14,4 +14,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
   testTimeout: 120_000,
+  // A process retains memory from each screen test file, so workers restart above this size.
+  workerIdleMemoryLimit: '1GB',
 };
